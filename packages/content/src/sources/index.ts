@@ -1,0 +1,2 @@
+export * from './provisionId.ts';
+export * from './provisionSource.ts';

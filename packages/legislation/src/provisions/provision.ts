@@ -1,0 +1,33 @@
+import type { ProvisionId } from '@legal-rights/content/sources';
+
+export interface Paragraph {
+  /** A `note` is an editorial note that changes legal effect. It follows the paragraph that it concerns. */
+  kind: 'text' | 'note';
+  text: string;
+  /** Paragraph identifier on zakon.rada.gov.ua, such as `n123`. Only the Rada source provides it. */
+  anchor?: string;
+}
+
+export interface Provision {
+  id: ProvisionId;
+  actId: string;
+  /** Article or point number, qualified outside the main text: `210-1`, `12.4`, `final/18`, `annex-2/1`. */
+  article: string;
+  /** Citation label without the act, such as `ст. 210-1` or `п. 1 додатка 2`. */
+  label: string;
+  /** The article's title or, for a point, the heading above it. Empty when there is neither. */
+  title: string;
+  /** An `excluded` provision has no paragraphs. It is kept to tell a user that it no longer applies. */
+  status: 'in_force' | 'excluded';
+  paragraphs: Paragraph[];
+  /** Digest of the wording. It ignores amendment history, spacing, punctuation and superscript formatting. */
+  hash: string;
+  anchor?: string;
+}
+
+export interface ParsedAct {
+  actId: string;
+  /** `YYYY-MM-DD`. */
+  editionDate: string;
+  provisions: Provision[];
+}
