@@ -31,9 +31,11 @@ export type ProvisionQuery = InferType<typeof provisionQuerySchema>;
 
 export const provisionResponseSchema = citationSchema.omit(['paragraphIndexes']).shape({
   title: string().defined(),
-  /** Official text. Empty until the act is imported. A `note` changes the legal effect of the text. */
-  paragraphs: array(
-    object({ kind: string().oneOf(['text', 'note']).required(), text: string().required() }),
+  /** Official text. Empty until the act is imported. */
+  paragraphs: array(string().required()).required(),
+  /** Editorial notes that change legal effect. A null `paragraphIndex` means the whole provision. */
+  notes: array(
+    object({ text: string().required(), paragraphIndex: number().integer().nullable().defined() }),
   ).required(),
   /** Model-written summaries of this wording, one per rule. */
   rules: array(

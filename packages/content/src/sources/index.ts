@@ -1,2 +1,3 @@
 export * from './provisionId.ts';
 export * from './provisionSource.ts';
+export * from './createCitation.ts';

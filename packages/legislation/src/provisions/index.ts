@@ -1,1 +1,2 @@
 export * from './provision.ts';
+export * from './hashWording.ts';

@@ -1,11 +1,16 @@
 import type { ProvisionId } from '@legal-rights/content/sources';
 
 export interface Paragraph {
-  /** A `note` is an editorial note that changes legal effect. It follows the paragraph that it concerns. */
-  kind: 'text' | 'note';
   text: string;
   /** Paragraph identifier on zakon.rada.gov.ua, such as `n123`. Only the Rada source provides it. */
   anchor?: string;
+}
+
+/** An editorial note that changes legal effect: a suspension, an extension or a Constitutional Court ruling. */
+export interface ProvisionNote {
+  text: string;
+  /** Index of the paragraph that the note concerns. Null when it concerns the whole provision. */
+  paragraphIndex: number | null;
 }
 
 export interface Provision {
@@ -20,6 +25,7 @@ export interface Provision {
   /** An `excluded` provision has no paragraphs. It is kept to tell a user that it no longer applies. */
   status: 'in_force' | 'excluded';
   paragraphs: Paragraph[];
+  notes: ProvisionNote[];
   /** Digest of the wording. It ignores amendment history, spacing, punctuation and superscript formatting. */
   hash: string;
   anchor?: string;

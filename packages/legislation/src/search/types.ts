@@ -16,7 +16,7 @@ export interface IndexedProvision extends Provision {
 export interface Rule {
   /** Plain summary with fines in hryvnias. Absent when the provision changed after it was annotated. */
   summary?: string;
-  /** Indexes into `paragraphs` of the text that states the rule, with its notes. */
+  /** Indexes into `paragraphs` of the text that states the rule. */
   paragraphIndexes: number[];
   category: Category;
   /** `wartime`: applies only under martial law or mobilisation. `peacetime`: a wartime rule displaces it. */

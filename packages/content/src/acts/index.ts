@@ -1,0 +1,2 @@
+export * from './actCatalog.ts';
+export * from './actLinks.ts';

@@ -1,0 +1,2 @@
+export * from './parseAct.ts';
+export type { SourceLine } from './readLines.ts';

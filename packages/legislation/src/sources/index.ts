@@ -1,0 +1,4 @@
+export * from './createLegislationSource.ts';
+export * from './directorySource.ts';
+export * from './legislationSource.ts';
+export * from './radaSource.ts';

@@ -1,0 +1,2 @@
+export * from './normalizeText.ts';
+export * from './provisionNumbers.ts';
