@@ -15,7 +15,7 @@ export const codeSchema = createNormalizedSchema((input) => input.replace(/[\s-]
 export const codeRequestSchema = object({
   phone: phoneSchema,
   /** `sms` sends the code by SMS even when the account has a confirmed email address. */
-  channel: string().oneOf(['sms']),
+  channel: string().oneOf(['sms'] as const),
 });
 
 export type CodeRequest = InferType<typeof codeRequestSchema>;

@@ -27,6 +27,8 @@ export const messageSchema = object({
   text: string().defined(),
   inputMode: string().oneOf(INPUT_MODES).required(),
   outcome: string().oneOf(OUTCOMES).nullable().defined(),
+  /** On an assistant message, the `Idempotency-Key` of its question. */
+  idempotencyKey: string().nullable().defined(),
   /** Cause of the `failed` status. */
   errorCode: string().oneOf(ERROR_CODES).nullable().defined(),
   citations: array(citationSchema).required(),

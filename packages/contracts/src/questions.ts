@@ -26,7 +26,7 @@ export const questionRequestSchema = object({
   text: questionTextSchema,
   /** Category of a new conversation. When absent, the first answer determines it. */
   category: string().oneOf(CATEGORIES).nullable(),
-  inputMode: string().oneOf(['text', 'voice']),
+  inputMode: string().oneOf(['text', 'voice'] as const),
 });
 
 export type QuestionRequest = InferType<typeof questionRequestSchema>;

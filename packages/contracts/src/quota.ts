@@ -1,5 +1,7 @@
 import { number, object, string, type InferType } from 'yup';
 
+export const KYIV_TIME_ZONE = 'Europe/Kyiv';
+
 export const PLANS = ['free', 'pro'] as const;
 
 export type Plan = (typeof PLANS)[number];

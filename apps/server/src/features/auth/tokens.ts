@@ -1,0 +1,54 @@
+import type { TokenResponse } from '@legal-rights/contracts/auth';
+import { addMinutes } from 'date-fns/addMinutes';
+import { jwtVerify, SignJWT } from 'jose';
+import type { BaseContext } from '../../context.ts';
+import type { Row } from '../../database/database.ts';
+import { ApiError } from '../../http/ApiError.ts';
+
+const ALGORITHM = 'HS256';
+const ACCESS_TOKEN_TTL_MINUTES = 15;
+
+type Audience = 'access' | 'refresh';
+
+interface SessionClaims {
+  sid: string;
+  generation: number;
+}
+
+function getSigningKey(context: BaseContext): Uint8Array {
+  return Buffer.from(context.configuration.TOKEN_SECRET);
+}
+
+export async function signTokens(
+  context: BaseContext,
+  authUid: string,
+  session: Row<'Session'>,
+): Promise<TokenResponse> {
+  const now = context.clock.now();
+  const signToken = (audience: Audience, expiresAt: Date): Promise<string> =>
+    new SignJWT({ sid: session.id, generation: session.generation } satisfies SessionClaims)
+      .setProtectedHeader({ alg: ALGORITHM })
+      .setSubject(authUid)
+      .setAudience(audience)
+      .setIssuedAt(now)
+      .setExpirationTime(expiresAt)
+      .sign(getSigningKey(context));
+  return {
+    token: await signToken('access', addMinutes(now, ACCESS_TOKEN_TTL_MINUTES)),
+    refreshToken: await signToken('refresh', session.expiresAt),
+  };
+}
+
+/** Checks the signature, audience and expiry. The caller checks that the session still exists. */
+export async function verifyToken(
+  context: BaseContext,
+  audience: Audience,
+  token: string,
+): Promise<SessionClaims> {
+  try {
+    const options = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
+    return (await jwtVerify<SessionClaims>(token, getSigningKey(context), options)).payload;
+  } catch (cause) {
+    throw new ApiError('unauthorized', `The ${audience} token is missing, invalid or expired`, { cause });
+  }
+}

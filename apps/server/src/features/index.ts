@@ -1,0 +1,14 @@
+import type { Feature } from '../feature.ts';
+import { authFeature } from './auth/feature.ts';
+import { conversationsFeature } from './conversations/feature.ts';
+import { messagesFeature } from './messages/feature.ts';
+import { profileFeature } from './profile/feature.ts';
+import { questionsFeature } from './questions/feature.ts';
+
+export const FEATURES: Feature[] = [
+  authFeature,
+  profileFeature,
+  questionsFeature,
+  conversationsFeature,
+  messagesFeature,
+];

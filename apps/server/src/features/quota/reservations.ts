@@ -1,0 +1,45 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Row } from '../../database/database.ts';
+import type { UserTransaction } from '../../database/runUserTransaction.ts';
+import { ApiError } from '../../http/ApiError.ts';
+import { OperationalError } from '../../logging/OperationalError.ts';
+import { getQuota } from './getQuota.ts';
+import { getQuotaPeriod } from './getQuotaPeriod.ts';
+import { getEffectivePlan } from './plan.ts';
+
+/** Reserves one question of the current Kyiv month for `ttlMs`. Throws `quota_exhausted` or `soft_cap_reached`. */
+export async function reserveQuestion(
+  { transaction, user, now }: UserTransaction,
+  ttlMs: number,
+): Promise<Row<'QuotaReservation'>> {
+  const { limit, remaining } = await getQuota(transaction, user, now);
+  if (remaining === 0) {
+    const errorCode = getEffectivePlan(user, now) === 'pro' ? 'soft_cap_reached' : 'quota_exhausted';
+    throw new ApiError(errorCode, `The limit of ${limit} questions a month is reached`);
+  }
+  return transaction.orm.public.QuotaReservation.create({
+    userId: user.id,
+    periodMonth: getQuotaPeriod(now).periodMonth,
+    expiresAt: addMilliseconds(now, ttlMs),
+  });
+}
+
+export async function releaseReservation(
+  { transaction }: UserTransaction,
+  reservationId: string,
+): Promise<void> {
+  await transaction.orm.public.QuotaReservation.where({ id: reservationId }).deleteAndCount();
+}
+
+/** Charges the month in which the question was reserved. The caller checks that the reservation is unexpired. */
+export async function commitReservation(
+  { transaction }: UserTransaction,
+  reservationId: string,
+): Promise<void> {
+  const { QuotaPeriod, QuotaReservation } = transaction.orm.public;
+  const [reservation] = await QuotaReservation.where({ id: reservationId }).deleteAll();
+  if (!reservation) throw new OperationalError(`Reservation ${reservationId} does not exist`);
+  const key = { userId: reservation.userId, periodMonth: reservation.periodMonth };
+  const questionsUsed = ((await QuotaPeriod.first(key))?.questionsUsed ?? 0) + 1;
+  await QuotaPeriod.upsert({ create: { ...key, questionsUsed }, update: { questionsUsed } });
+}
