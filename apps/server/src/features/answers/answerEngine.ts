@@ -9,6 +9,8 @@ export interface AnswerRequest {
   category: Category;
   /** The whole text of the document in a `document` conversation. */
   documentText?: string;
+  /** The analysis of that document, in the format of an answer. */
+  documentAnalysisText?: string;
   /** Aborts at the timeout. A client's disconnect does not abort it. */
   signal: AbortSignal;
 }

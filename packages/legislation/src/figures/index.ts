@@ -1,0 +1,4 @@
+export * from './extractFigures.ts';
+export * from './figureSupport.ts';
+export * from './fines.ts';
+export type { Unit } from './units.ts';
