@@ -4,6 +4,8 @@ import { OperationalError } from '../logging/OperationalError.ts';
 import type { Job } from './job.ts';
 
 const SCHEDULED_JOB_POLLING_INTERVAL_SECONDS = 15;
+/** A job that is still active after this time at shutdown is retried by another replica. */
+const STOP_TIMEOUT_MS = 10_000;
 
 async function startWorker(context: ServerContext, job: Job): Promise<void> {
   const options = {
@@ -26,7 +28,7 @@ export async function startJobs(context: ServerContext, jobs: Job[]): Promise<vo
   const { jobQueue } = context;
   jobQueue.on('error', (error) => context.logger.error({ err: error }, 'Job queue failed'));
   await jobQueue.start();
-  context.resources.defer(() => jobQueue.stop());
+  context.resources.defer(() => jobQueue.stop({ timeout: STOP_TIMEOUT_MS }));
 
   for (const job of jobs) {
     // `exclusive` keeps a slow scheduled run from overlapping with the next one.
