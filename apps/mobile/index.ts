@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { crossPlatformServices } from './src/device/crossPlatformServices';
+import { openEncryptedStorage } from './src/device/encryptedStorage';
+import { expoSecretStore } from './src/device/expoSecretStore';
+import { createSentryMonitoring } from './src/device/sentryMonitoring';
+import type { AppServices } from './src/runtime/services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+
+const services: AppServices = {
+  ...crossPlatformServices,
+  apiUrl,
+  monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  openStorage: () => openEncryptedStorage(expoSecretStore),
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,18 @@
+const ESM_PACKAGES = ['ky', 'mobx', '@lingui', '@messageformat', '@formatjs', '@legendapp'];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.ts'],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };

@@ -1,0 +1,15 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
+import type { AppServices } from '../runtime/services';
+import { expoNetworkMonitor } from './network';
+
+/** Adapters that work on iOS, on Android and in a browser, so every entry point passes the same ones. */
+export const crossPlatformServices = {
+  fetch: (request) => fetch(request),
+  getCurrentTime: () => new Date(),
+  createUuid: randomUUID,
+  copyText: (text) => setStringAsync(text),
+  openUrl: (url) => Linking.openURL(url),
+  network: expoNetworkMonitor,
+} satisfies Partial<AppServices>;

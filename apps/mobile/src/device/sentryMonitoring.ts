@@ -1,0 +1,28 @@
+import { captureException, captureMessage, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import type { Monitoring } from './monitoring';
+
+/** Exception messages, breadcrumbs and request data can embed what the user typed. Stack traces cannot. */
+function removeUserText(event: ErrorEvent): ErrorEvent {
+  for (const exception of event.exception?.values ?? []) delete exception.value;
+  return { ...event, breadcrumbs: undefined, extra: undefined, request: undefined };
+}
+
+/** Without `dsn`, the SDK sends nothing. */
+export function createSentryMonitoring(dsn: string | undefined): Monitoring {
+  init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: removeUserText });
+  return {
+    setUserId(userId) {
+      setUser(userId === null ? null : { id: userId });
+    },
+    reportError(error) {
+      captureException(error);
+    },
+    reportFailedCall({ route, reason, status }) {
+      captureMessage(`${route} failed: ${reason}`, {
+        level: 'warning',
+        tags: { route, reason, status },
+        fingerprint: [route, reason],
+      });
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { useRuntime } from '../../runtime/hooks';
+import { Banner, Button, Column, Illustration, Screen, Section, Sheet, Text } from '../../ui';
+import { AboutSection } from '../about/AboutSection';
+import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
+import { signOut } from './session';
+
+export const OnboardingScreen = observer(function OnboardingScreen(): ReactElement {
+  const navigation = useNavigation();
+  const runtime = useRuntime();
+  return (
+    <Screen
+      footer={
+        <>
+          <Text variant="secondary">{t`Це правова інформація від ШІ, а не представництво. Застосунок не замінює адвоката й не є державним сервісом.`}</Text>
+          <Button label={t`Увійти за номером телефону`} onPress={() => navigation.navigate('SignIn')} />
+        </>
+      }
+    >
+      {runtime.session.get()?.tokens === null && (
+        <Banner
+          tone="caution"
+          message={t`Сеанс завершився. Увійдіть ще раз, щоб повернутися до своїх розмов.`}
+          action={{ label: t`Стерти розмови з телефона`, onPress: () => signOut(runtime) }}
+        />
+      )}
+      <Column gap="md">
+        <Illustration icon="scale-balance" />
+        <Text variant="title">{t`Що каже закон і що робити зараз`}</Text>
+        <Text color="secondaryText">
+          {t`Повістка, патруль, звільнення чи суперечка за житло. Запитайте своїми словами й отримайте просту відповідь із посиланням на статтю.`}
+        </Text>
+      </Column>
+      <Section title={t`Терміново, без входу`}>
+        <Sheet>
+          <HotlinesLinkRow />
+        </Sheet>
+      </Section>
+      <AboutSection />
+    </Screen>
+  );
+});

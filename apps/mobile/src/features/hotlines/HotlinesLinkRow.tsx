@@ -1,0 +1,16 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SheetRow } from '../../ui';
+
+export function HotlinesLinkRow(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <SheetRow
+      icon="phone-outline"
+      title={t`Гарячі лінії`}
+      description={t`Безоплатний юрист, поліція, омбудсман`}
+      onPress={() => navigation.navigate('Hotlines')}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { getActUrl } from '@legal-rights/content/acts';
+import type { ProvisionQuery } from '@legal-rights/contracts/legislation';
+import { t } from '@lingui/core/macro';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { getErrorCode } from '../../api/apiResult';
+import { RequestFallback } from '../../api/RequestFallback';
+import { useScreenTitle } from '../../navigation/useScreenTitle';
+import { EmptyState, LoadingState, Screen } from '../../ui';
+import { getWordingKey } from './getWordingKey';
+import { OfficialLinkButton } from './OfficialLinkButton';
+import { ProvisionContent } from './ProvisionContent';
+import { useProvision } from './useProvision';
+
+type Params = ProvisionQuery & { paragraphIndexes?: number[] };
+
+function ProvisionLoader({ paragraphIndexes = [], ...query }: Params): ReactElement {
+  const { provision, failure, refresh } = useProvision(query);
+  useScreenTitle(provision?.label);
+  if (provision === undefined) return <LoadingState />;
+  if (provision)
+    return <ProvisionContent provision={provision} citedHash={query.hash} citedIndexes={paragraphIndexes} />;
+  return (
+    <Screen footer={<OfficialLinkButton url={getActUrl(query.actId)} />}>
+      {getErrorCode(failure) === 'not_found' ? (
+        <EmptyState
+          icon="book-search-outline"
+          title={t`Цього тексту в нас немає`}
+          message={t`Прочитайте його на офіційному сайті Верховної Ради.`}
+        />
+      ) : (
+        <RequestFallback failure={failure} onRetry={refresh} />
+      )}
+    </Screen>
+  );
+}
+
+export function ProvisionScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  return <ProvisionLoader key={getWordingKey(route.params)} {...route.params} />;
+}

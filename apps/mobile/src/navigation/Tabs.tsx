@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { conversationsTab } from '../features/conversations/routes';
+import { homeTab } from '../features/home/routes';
+import { profileTab } from '../features/profile/routes';
+import { ScreenFrame } from '../shell/ScreenFrame';
+import { SPACING, TYPOGRAPHY, useColors } from '../ui';
+
+const TAB_BAR_HEIGHT = 62;
+
+export const Tabs = createBottomTabNavigator({
+  screenLayout: ({ options, children }) => (
+    <ScreenFrame placement="tab" title={options.title}>
+      {children}
+    </ScreenFrame>
+  ),
+  screens: {
+    Home: homeTab,
+    Conversations: conversationsTab,
+    Profile: profileTab,
+  },
+}).with(function TabNavigator({ Navigator }): ReactElement {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelPosition: 'below-icon',
+        // Five labels cannot grow within 320 points.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: TYPOGRAPHY.strong.fontFamily,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 18,
+          marginHorizontal: -SPACING.xs,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: SPACING.xs, elevation: 0 },
+      }}
+    />
+  );
+});

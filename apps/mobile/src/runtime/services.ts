@@ -1,0 +1,17 @@
+import type { KeyValueStorage } from '../device/encryptedStorage';
+import type { Monitoring } from '../device/monitoring';
+import type { NetworkMonitor } from '../device/network';
+
+/** Every external dependency of the app. An entry point passes them to `<App services>`. */
+export interface AppServices {
+  apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
+  getCurrentTime: () => Date;
+  createUuid: () => string;
+  copyText: (text: string) => Promise<unknown>;
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<unknown>;
+  openStorage: () => Promise<KeyValueStorage>;
+  network: NetworkMonitor;
+  monitoring: Monitoring;
+}

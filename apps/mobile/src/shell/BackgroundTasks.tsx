@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { OutboxStore } from '../features/chat/OutboxStore';
+import { HistoryStore } from '../features/conversations/HistoryStore';
+import { ProfileStore } from '../features/profile/ProfileStore';
+import { useMonitoredUser } from '../features/profile/useMonitoredUser';
+import { useIsOnline, useIsSignedIn, useRuntime, useStore } from '../runtime/hooks';
+import { useInterval } from '../runtime/useInterval';
+import { useRefresh } from '../runtime/useRefresh';
+
+const CONNECTION_CHECK_INTERVAL_MS = 5000;
+
+function AccountTasks(): null {
+  useMonitoredUser();
+  useRefresh(useStore(ProfileStore).refresh);
+  useRefresh(useStore(OutboxStore).resumeQuestions);
+  useRefresh(useStore(HistoryStore).synchronizeHistory);
+  return null;
+}
+
+/** Work that runs while the app is open, whichever screen is shown. */
+export function BackgroundTasks(): ReactElement | null {
+  const { api } = useRuntime();
+  useInterval(() => api.checkConnection(), CONNECTION_CHECK_INTERVAL_MS, !useIsOnline());
+  return useIsSignedIn() ? <AccountTasks /> : null;
+}

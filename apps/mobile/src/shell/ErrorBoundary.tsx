@@ -1,0 +1,32 @@
+import { t } from '@lingui/core/macro';
+import { Component, type ReactNode } from 'react';
+import { ErrorState, Screen } from '../ui';
+
+interface Props {
+  onError: (error: unknown) => void;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <ErrorState
+          message={t`На цьому екрані стався збій. Решта застосунку працює.`}
+          onRetry={() => this.setState({ hasError: false })}
+        />
+      </Screen>
+    );
+  }
+}

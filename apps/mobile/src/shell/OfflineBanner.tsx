@@ -1,0 +1,20 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../runtime/hooks';
+import { Banner, SPACING } from '../ui';
+
+export function OfflineBanner(): ReactElement | null {
+  if (useIsOnline()) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Banner
+        tone="caution"
+        icon="cloud-off-outline"
+        message={t`Немає зв’язку. Збережене можна читати, надсилання вимкнено.`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm } });

@@ -1,0 +1,53 @@
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Divider } from './layout';
+import { SPACING, useColors } from './theme';
+
+export type ScrollViewHandle = ComponentRef<typeof ScrollView>;
+
+interface Props {
+  /** Set to false when the child is a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollViewHandle>;
+  children: ReactNode;
+}
+
+/** The body of a screen. The navigator's `ScreenFrame` supplies the header and keyboard avoidance. */
+export function Screen({ isScrollable = true, footer, scrollRef, children }: Props): ReactElement {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const contentInset = footer ? 0 : bottom;
+  return (
+    <Column isFlexible>
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <Column isFlexible style={{ paddingBottom: contentInset }}>
+          {children}
+        </Column>
+      )}
+      {footer ? (
+        <View style={{ backgroundColor: colors.surface, paddingBottom: bottom }}>
+          <Divider />
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        </View>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.xl, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

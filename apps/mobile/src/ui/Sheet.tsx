@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, useColors } from './theme';
+
+interface Props {
+  /** Set for free-form content. Leave unset for `SheetRow` children. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({ isPadded, children }: Props): ReactElement {
+  return (
+    <View style={[styles.sheet, { backgroundColor: useColors().surface }]}>
+      <View style={isPadded ? styles.padded : styles.rows}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderRadius: RADIUS, overflow: 'hidden' },
+  padded: { padding: SPACING.lg, gap: SPACING.md },
+  // Every row draws a divider above itself. The offset clips the first one, whichever row is rendered first.
+  rows: { marginTop: -StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'theme' | 'ref'> {
+  label: string;
+  hint?: string;
+  errorMessage?: string;
+}
+
+/** The label stands above the field, where it can wrap: a floating label is truncated at large text sizes. */
+export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="secondary" aria-hidden>
+        {label}
+      </Text>
+      <TextInput {...inputProps} mode="outlined" aria-label={label} error={errorMessage !== undefined} />
+      {errorMessage === undefined ? (
+        hint !== undefined && <Text variant="secondary">{hint}</Text>
+      ) : (
+        <Text variant="secondary" color="dangerText" role="alert">
+          {errorMessage}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { App } from '@legal-rights/mobile/src/App';
+import { crossPlatformServices } from '@legal-rights/mobile/src/device/crossPlatformServices';
+import { openEncryptedStorage } from '@legal-rights/mobile/src/device/encryptedStorage';
+import type { AppServices } from '@legal-rights/mobile/src/runtime/services';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import './browser.css';
+import { browserSecretStore } from './browserSecretStore';
+import { consoleMonitoring } from './consoleMonitoring';
+
+declare global {
+  interface Window {
+    /** Set by browser tests, whose servers listen on ports chosen after the app was exported. */
+    API_URL?: string;
+  }
+}
+
+const services: AppServices = {
+  ...crossPlatformServices,
+  apiUrl: window.API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
+  monitoring: consoleMonitoring,
+  openStorage: () => openEncryptedStorage(browserSecretStore),
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,1 @@
+module.exports = require('@legal-rights/mobile/lingui.config');

@@ -1,0 +1,62 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { join } from 'node:path';
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+/** Waits until the inline styles stop changing. React Native's animations are not CSS animations. */
+async function waitForStableStyles(page: Page): Promise<void> {
+  await page.evaluate(
+    () =>
+      new Promise<void>((resolve) => {
+        let timer = setTimeout(finishWaiting, 150);
+        const observer = new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(finishWaiting, 150);
+        });
+        function finishWaiting(): void {
+          observer.disconnect();
+          resolve();
+        }
+        observer.observe(document.body, { subtree: true, attributeFilter: ['style'] });
+        // An endless animation never settles.
+        setTimeout(finishWaiting, 1500);
+      }),
+  );
+}
+
+/** Saves `<name>.png` in SCREENSHOT_DIRECTORY. Does nothing when that variable is unset. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const directory = process.env.SCREENSHOT_DIRECTORY;
+  if (!directory) return;
+  await waitForStableStyles(page);
+  await page.screenshot({ path: join(directory, `${name}.png`) });
+}
+
+/** Expects no serious axe violation in dark and in light, and saves screenshots of both and of a narrow phone. */
+export async function checkScreen(page: Page, name: string): Promise<void> {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForStableStyles(page);
+    // Legacy mode only gives up cross-origin frames, and saves opening a second page for each run.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const seriousViolations = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+      );
+    expect.soft(seriousViolations, `axe violations of ${name} in ${colorScheme}`).toEqual([]);
+    await saveScreenshot(page, `${name}-${colorScheme}`);
+  }
+
+  const viewport = page.viewportSize();
+  if (!process.env.SCREENSHOT_DIRECTORY || !viewport) return;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveScreenshot(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
+}
