@@ -1,23 +1,15 @@
+import { openLegislation } from '../../apps/server/src/adapters/openLegislation.ts';
 import { readEnvironment } from '../../apps/server/src/configuration/readEnvironment.ts';
-import { migrateDatabase } from '../../apps/server/src/database/migrateDatabase.ts';
 import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { handleProcessEvents } from '../../apps/server/src/process.ts';
 import { startServer, type RunningServer } from '../../apps/server/src/startServer.ts';
 import { systemClock } from '../../apps/server/src/systemClock.ts';
 import { corsFeature } from './corsFeature.ts';
-import { connectMaintenanceClient, createDatabaseIfMissing, getDatabaseName } from './databases.ts';
 import { devMailer } from './devMailer.ts';
 import { DEV_ENVIRONMENT } from './environment.ts';
 import { FakeAnswerEngine } from './FakeAnswerEngine.ts';
-
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  await using client = await connectMaintenanceClient(databaseUrl);
-  const name = getDatabaseName(databaseUrl);
-  // Two servers that start together would both try to create the database.
-  await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
-  await createDatabaseIfMissing(client, name);
-  await migrateDatabase(databaseUrl);
-}
+import { importInBackground } from './importInBackground.ts';
+import { prepareDatabase } from './prepareDatabase.ts';
 
 export async function startDevServer(): Promise<RunningServer> {
   const server = await startServer({
@@ -25,12 +17,14 @@ export async function startDevServer(): Promise<RunningServer> {
     clock: systemClock,
     features: [corsFeature, ...FEATURES],
     prepareDatabase,
-    createAdapters: () => ({
+    createAdapters: async (context) => ({
+      legislation: await openLegislation(context),
       mailer: devMailer,
       answerEngine: new FakeAnswerEngine(),
     }),
   });
   handleProcessEvents(server);
   console.log(`API: http://localhost:${server.port} (sign-in codes are printed here)`);
+  void importInBackground(server.context);
   return server;
 }

@@ -11,6 +11,7 @@ import { corsFeature } from '../../dev/server/corsFeature.ts';
 import { DEV_ENVIRONMENT } from '../../dev/server/environment.ts';
 import { FakeAnswerEngine } from '../../dev/server/FakeAnswerEngine.ts';
 import { createApiClient, type ApiClient } from './createApiClient.ts';
+import { createTestLegislation } from './createTestLegislation.ts';
 import { FakeClock } from './FakeClock.ts';
 import { FakeMailer } from './FakeMailer.ts';
 import { createTestDatabase, createTestDatabaseUrl, dropTestDatabase } from './testDatabases.ts';
@@ -69,6 +70,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     prepareDatabase: createTestDatabase,
     createAdapters: async (context) => ({
       ...fakes,
+      legislation: await createTestLegislation(context),
       ...(await options.createAdapters?.(context)),
     }),
   });

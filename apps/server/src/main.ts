@@ -1,3 +1,4 @@
+import { openLegislation } from './adapters/openLegislation.ts';
 import { createSmtpMailer, smtpConfigurationSchema } from './adapters/smtpMailer.ts';
 import { readEnvironment } from './configuration/readEnvironment.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
@@ -14,7 +15,8 @@ await runMain(async () => {
     features: FEATURES,
     prepareDatabase: migrateDatabase,
     adapterConfigurationSchemas: [smtpConfigurationSchema],
-    createAdapters: (context) => ({
+    createAdapters: async (context) => ({
+      legislation: await openLegislation(context, { requiresCompleteIndex: true }),
       mailer: createSmtpMailer(context.environment),
       answerEngine: {
         generateAnswer: () => Promise.reject(new OperationalError('ModelAnswerEngine is not implemented')),

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { authFeature } from './auth/feature.ts';
 import { conversationsFeature } from './conversations/feature.ts';
+import { legislationFeature } from './legislation/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
 import { profileFeature } from './profile/feature.ts';
 import { questionsFeature } from './questions/feature.ts';
@@ -11,4 +12,5 @@ export const FEATURES: Feature[] = [
   questionsFeature,
   conversationsFeature,
   messagesFeature,
+  legislationFeature,
 ];
