@@ -1,0 +1,3 @@
+export * from './calculateDeadline.ts';
+export * from './deadline.ts';
+export * from './deadlineCatalog.ts';
