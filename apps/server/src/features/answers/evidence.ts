@@ -1,0 +1,53 @@
+import type { ProvisionId } from '@legal-rights/content/sources';
+import type { Outcome } from '@legal-rights/contracts/messages';
+import type { LegislationIndex, ProvisionReference, SearchResponse } from '@legal-rights/legislation/search';
+import type { AnswerRequest } from './answerEngine.ts';
+import type { Passage } from './passages/passage.ts';
+import { selectPassages } from './passages/selectPassages.ts';
+
+export const MAX_CITATION_COUNT = 4;
+
+/** Everything that an answer may rest on. */
+export interface Evidence extends SearchResponse {
+  index: LegislationIndex;
+  request: AnswerRequest;
+  question: string;
+  previousQuestions: string[];
+  passages: Passage[];
+  /** References of the question to provisions that are excluded or never existed. */
+  falseReferences: ProvisionReference[];
+}
+
+/** An engine's own part of an answer, before verification. Code writes the text of a refusal. */
+export interface Draft {
+  outcome: Outcome;
+  text: string;
+  provisionIds: ProvisionId[];
+}
+
+export function createRefusal(outcome: Exclude<Outcome, 'answered'>): Draft {
+  return { outcome, text: '', provisionIds: [] };
+}
+
+export function getCitedPassages({ provisionIds }: Draft, { passages }: Evidence): Passage[] {
+  return provisionIds.flatMap((provisionId) =>
+    passages.filter(({ provision }) => provision.id === provisionId),
+  );
+}
+
+export async function gatherEvidence(index: LegislationIndex, request: AnswerRequest): Promise<Evidence> {
+  const previousQuestions = request.messages.filter(({ role }) => role === 'user').map(({ text }) => text);
+  const question = previousQuestions.pop() ?? '';
+  const response = await index.searchProvisions({ question, previousQuestions, category: request.category });
+  return {
+    ...response,
+    index,
+    request,
+    question,
+    previousQuestions,
+    passages: await selectPassages(index, response.results, question),
+    falseReferences: index
+      .findReferences(question)
+      .filter(({ status }) => status === 'excluded' || status === 'nonexistent'),
+  };
+}
