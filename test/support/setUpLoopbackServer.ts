@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { serve } from '@hono/node-server';
+import type { Hono } from 'hono';
+import { afterAll } from 'vitest';
+
+/** Serves `app` on a free loopback port until the Vitest file ends. Returns the base URL. */
+export async function setUpLoopbackServer(app: Hono): Promise<string> {
+  const server = serve({
+    fetch: app.fetch,
+    hostname: '127.0.0.1',
+    port: 0,
+    overrideGlobalObjects: false,
+  }) as Server;
+  await once(server, 'listening');
+  afterAll(() => server.close().closeAllConnections());
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
