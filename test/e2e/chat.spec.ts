@@ -120,7 +120,9 @@ test('an answer can be copied, rated and reported, and shows a correction', asyn
   await expect(page.getByRole('checkbox', { name: 'Відповідь не допомогла' })).toBeChecked();
 
   await getButton(page, 'Копіювати відповідь').click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(text);
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`${text}\n\nВиправлення: Правильна сума інша.`);
 });
 
 test('a long conversation opens at its last answer and loads older pages', async ({ page, proUser }) => {

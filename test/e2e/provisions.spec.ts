@@ -52,3 +52,11 @@ test('a link opens the summaries of a provision that is not imported, without an
   await expect(getText(page, 'За викликом треба з’явитися вчасно.')).toBeVisible();
   await expect(getText(page, 'Офіційний текст ще не завантажено')).toBeVisible();
 });
+
+test('a citation opens the provision that the server has imported', async ({ page, server, freeUser }) => {
+  const { body: provision } = await server.request('GET', '/provisions?actId=8073-10&article=210-1');
+  const { conversationId } = await postQuestion(freeUser, 'Який штраф за неявку за повісткою?');
+  await page.goto(`/chat/${conversationId}`);
+  await getButton(page, /^ст\. 210-1 КУпАП/).click();
+  await expect(getText(page, provision.paragraphs.at(-1))).toBeVisible();
+});

@@ -28,7 +28,7 @@ export function Chip({ label, onPress, icon, tone = 'primary', isChecked }: Prop
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
-      <Row gap="xs" style={[styles.chip, { backgroundColor: colors[background] }]}>
+      <Row gap="sm" style={[styles.chip, { backgroundColor: colors[background] }]}>
         {icon && <Icon name={icon} color={foreground} size={16} />}
         <Text variant="mono" color={foreground} style={styles.label}>
           {label}

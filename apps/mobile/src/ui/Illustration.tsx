@@ -5,10 +5,10 @@ import { Icon, type IconName } from './Icon';
 import { useColors } from './theme';
 
 /** A line drawing of a folder with two sheets. `icon` is printed on its cover. */
-export function Illustration({ icon }: { icon: IconName }): ReactElement {
+export function Illustration({ icon, width = 152 }: { icon: IconName; width?: number }): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { width }]}>
       <Svg width="100%" height="100%" viewBox="0 0 152 120">
         <G stroke={colors.primary} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">
           <Path d="M14 30q0-5 5-5h26l10 12h78q5 0 5 5v70H14z" fill={colors.primaryContainer} />
@@ -29,13 +29,13 @@ export function Illustration({ icon }: { icon: IconName }): ReactElement {
         </G>
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={36} />
+        <Icon name={icon} size={Math.round(width * 0.24)} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 152, height: 120 },
-  icon: { position: 'absolute', top: 67, left: 0, right: 0, alignItems: 'center' },
+  frame: { aspectRatio: 152 / 120 },
+  icon: { position: 'absolute', top: '56%', left: 0, right: 0, alignItems: 'center' },
 });

@@ -6,6 +6,14 @@ import { SPACING, useColors } from './theme';
 
 export type ScrollViewHandle = ComponentRef<typeof ScrollView>;
 
+/** `contentContainerStyle` of a LegendList that fills a screen. Its web build ignores `paddingHorizontal`. */
+export const LIST_CONTENT_STYLE = {
+  paddingLeft: SPACING.lg,
+  paddingRight: SPACING.lg,
+  paddingTop: SPACING.sm,
+  paddingBottom: SPACING.lg,
+};
+
 interface Props {
   /** Set to false when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
@@ -25,6 +33,8 @@ export function Screen({ isScrollable = true, footer, scrollRef, children }: Pro
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a keyboard scroll a screen that has no controls.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + contentInset }]}
         >

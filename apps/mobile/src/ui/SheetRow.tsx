@@ -10,7 +10,7 @@ interface Props {
   title: string;
   description?: string;
   /** Monospaced line for a date, a number or a reference. */
-  detail?: string;
+  detail?: ReactNode;
   icon?: IconName;
   /** Replaces the chevron. Pass null for none. */
   trailing?: ReactNode;

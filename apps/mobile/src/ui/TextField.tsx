@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { Column } from './layout';
 import { Text } from './Text';
+import { useColors } from './theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'theme' | 'ref'> {
   label: string;
@@ -10,13 +11,20 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
 }
 
 /** The label stands above the field, where it can wrap: a floating label is truncated at large text sizes. */
-export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ label, hint, errorMessage, style, ...inputProps }: TextFieldProps): ReactElement {
+  const colors = useColors();
   return (
     <Column gap="xs">
       <Text variant="secondary" aria-hidden>
         {label}
       </Text>
-      <TextInput {...inputProps} mode="outlined" aria-label={label} error={errorMessage !== undefined} />
+      <TextInput
+        {...inputProps}
+        style={[{ backgroundColor: colors.surface }, style]}
+        mode="outlined"
+        aria-label={label}
+        error={errorMessage !== undefined}
+      />
       {errorMessage === undefined ? (
         hint !== undefined && <Text variant="secondary">{hint}</Text>
       ) : (

@@ -16,7 +16,8 @@ export function AnswerActions({ answer }: { answer: Message }): ReactElement {
   const { rating, reported } = answer;
 
   function copyAnswer(): void {
-    copyText(answer.text).then(
+    const correction = answer.correction?.text;
+    copyText(correction ? [answer.text, t`Виправлення: ${correction}`].join('\n\n') : answer.text).then(
       () => showNotice(t`Відповідь скопійовано`),
       () => showNotice(t`Не вдалося скопіювати. Виділіть текст вручну.`),
     );

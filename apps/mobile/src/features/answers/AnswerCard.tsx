@@ -18,6 +18,11 @@ interface Props {
   conversation: Conversation | undefined;
 }
 
+function AnswerStatus({ answer }: Pick<Props, 'answer'>): ReactElement | null {
+  if (answer.correction) return <Text variant="mono" color="cautionText">{t`Є виправлення`}</Text>;
+  return answer.outcome === 'answered' ? null : <Text variant="mono">{t`Не зараховано`}</Text>;
+}
+
 export function AnswerCard({ answer }: Props): ReactElement {
   const {
     blocks: [firstBlock = [], ...otherBlocks],
@@ -25,11 +30,7 @@ export function AnswerCard({ answer }: Props): ReactElement {
   } = parseAnswer(answer);
   const { citations, immediateSteps, outcome } = answer;
   return (
-    <FolderCard
-      label={t`Відповідь ШІ`}
-      isPadded={false}
-      accessory={outcome !== 'answered' && <Text variant="mono">{t`Не зараховано`}</Text>}
-    >
+    <FolderCard label={t`Відповідь ШІ`} isPadded={false} accessory={<AnswerStatus answer={answer} />}>
       <Column gap="lg" style={styles.content}>
         <AnswerBlock lines={firstBlock} />
         <ImmediateSteps steps={immediateSteps} />

@@ -13,7 +13,7 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useRequest } from '../../api/useRequest';
 import { useShowNotice, useStore } from '../../runtime/hooks';
-import { Dialog, FormTextField, Sheet, SheetRow, SPACING, Text } from '../../ui';
+import { Dialog, FormTextField, Sheet, SheetRow, Text } from '../../ui';
 import { ThreadStore } from '../chat/ThreadStore';
 
 const REASON_LABELS: Record<ReportReason, MessageDescriptor> = {
@@ -57,8 +57,8 @@ export function ReportDialog({
       onDismiss={onDismiss}
     >
       <Text variant="secondary">{t`Наш працівник побачить цю відповідь і запитання до неї, але не ваш номер і не інші розмови.`}</Text>
-      <View role="radiogroup" aria-label={t`Причина`} style={{ marginHorizontal: -SPACING.lg }}>
-        <Sheet>
+      <View role="radiogroup" aria-label={t`Причина`}>
+        <Sheet isFullBleed>
           {REPORT_REASONS.map((reason) => (
             <SheetRow
               key={reason}

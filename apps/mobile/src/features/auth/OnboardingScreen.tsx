@@ -3,7 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../../runtime/hooks';
-import { Banner, Button, Column, Illustration, Screen, Section, Sheet, Text } from '../../ui';
+import {
+  Banner,
+  Button,
+  Column,
+  FolderCard,
+  Illustration,
+  Row,
+  Screen,
+  Section,
+  Sheet,
+  Text,
+} from '../../ui';
 import { AboutSection } from '../about/AboutSection';
 import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
 import { signOut } from './session';
@@ -27,13 +38,15 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactEleme
           action={{ label: t`Стерти розмови з телефона`, onPress: () => signOut(runtime) }}
         />
       )}
-      <Column gap="md">
-        <Illustration icon="scale-balance" />
-        <Text variant="title">{t`Що каже закон і що робити зараз`}</Text>
-        <Text color="secondaryText">
-          {t`Повістка, патруль, звільнення чи суперечка за житло. Запитайте своїми словами й отримайте просту відповідь із посиланням на статтю.`}
-        </Text>
-      </Column>
+      <FolderCard label={t`Правовий помічник`}>
+        <Row gap="md">
+          <Column isFlexible>
+            <Text variant="heading">{t`Що каже закон і що робити зараз`}</Text>
+          </Column>
+          <Illustration icon="scale-balance" width={104} />
+        </Row>
+        <Text color="secondaryText">{t`Повістка, патруль, звільнення? Запитайте своїми словами й отримайте відповідь із посиланням на статтю.`}</Text>
+      </FolderCard>
       <Section title={t`Терміново, без входу`}>
         <Sheet>
           <HotlinesLinkRow />

@@ -1,11 +1,12 @@
 import type { CodeResponse } from '@legal-rights/contracts/auth';
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ApiResult } from '../../api/apiResult';
 import { useRequest } from '../../api/useRequest';
 import { useServices, useShowNotice } from '../../runtime/hooks';
 import { useInterval } from '../../runtime/useInterval';
-import { Banner, Button } from '../../ui';
+import { Banner, Button, SPACING, Text } from '../../ui';
 
 export interface ResendOptions {
   label: string;
@@ -34,13 +35,21 @@ export function ResendButton({ label, initialDelaySeconds, resendCode }: ResendO
   return (
     <>
       {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
-      <Button
-        variant="secondary"
-        label={isWaiting ? t`${label} за ${remainingSeconds} с` : label}
-        isDisabled={isWaiting}
-        isLoading={isPending}
-        onPress={() => runRequest(resendCode, restartCountdown)}
-      />
+      {isWaiting ? (
+        <Text
+          color="secondaryText"
+          style={styles.countdown}
+        >{t`${label} можна за ${remainingSeconds} с`}</Text>
+      ) : (
+        <Button
+          variant="secondary"
+          label={label}
+          isLoading={isPending}
+          onPress={() => runRequest(resendCode, restartCountdown)}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { textAlign: 'center', paddingVertical: SPACING.md } });

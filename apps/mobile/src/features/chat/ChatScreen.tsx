@@ -1,3 +1,4 @@
+import { CATEGORY_CONTENT } from '@legal-rights/content/categories';
 import { t } from '@lingui/core/macro';
 import {
   useIsFocused,
@@ -42,7 +43,10 @@ export const ChatScreen = observer(function ChatScreen({
   const exchanges = createExchanges(thread?.messages.get() ?? [], outgoingQuestion);
   const hasPendingAnswer = thread?.hasPendingAnswer ?? false;
 
-  useScreenTitle(conversation?.title);
+  // The title of a chat would repeat its first question.
+  useScreenTitle(
+    conversation?.kind === 'chat' ? CATEGORY_CONTENT[conversation.category].title : conversation?.title,
+  );
   useScreenRefresh(thread?.refresh);
   useInterval(() => thread?.refresh(), PENDING_POLL_INTERVAL_MS, hasPendingAnswer && isFocused && isOnline);
   // A pending answer holds a reservation, which its failure releases.

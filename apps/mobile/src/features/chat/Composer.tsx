@@ -58,8 +58,10 @@ export const Composer = observer(function Composer({
         </Column>
         <ComposerActions composer={composer} isExpanded={isExpanded} />
       </Column>
-      <Row isWrapping style={styles.counters}>
-        <QuotaCounter />
+      <Row gap="sm">
+        <Column isFlexible>
+          <QuotaCounter />
+        </Column>
         {text !== '' && (
           <Text variant="mono" color={errorCode ? 'dangerText' : 'secondaryText'}>
             {text.length}/{MAX_QUESTION_LENGTH}
@@ -83,5 +85,4 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   expandedInput: { minHeight: 96, maxHeight: 216 },
-  counters: { justifyContent: 'space-between', columnGap: SPACING.sm },
 });

@@ -2,9 +2,8 @@ import type { Conversation } from '@legal-rights/contracts/conversations';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { PageStatus } from '../../api/PageStatus';
-import { SPACING } from '../../ui';
+import { LIST_CONTENT_STYLE } from '../../ui';
 import type { Exchange } from './createExchanges';
 import { ExchangeView } from './ExchangeView';
 import type { Thread } from './Thread';
@@ -55,9 +54,7 @@ export const ExchangeList = observer(function ExchangeList({
         )
       }
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
+      contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
 });
-
-const styles = StyleSheet.create({ list: { paddingHorizontal: SPACING.lg } });

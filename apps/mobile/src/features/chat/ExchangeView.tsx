@@ -40,7 +40,7 @@ export function ExchangeView({ exchange, conversation }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  exchange: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  exchange: { paddingBottom: SPACING.lg },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '88%',

@@ -7,6 +7,6 @@ export const chatScreens = {
   Chat: {
     screen: ChatScreen,
     linking: { path: 'chat/:conversationId?', parse: { category: parseCategory, starterIndex: Number } },
-    options: () => ({ title: t`Нове запитання` }),
+    options: () => ({ title: t`Розмова` }),
   },
 } satisfies StackScreens;

@@ -25,7 +25,7 @@ export function ConversationMenu({ conversation, onDelete, onDismiss }: Props): 
   }
   return (
     <Dialog title={conversation.title} onDismiss={onDismiss}>
-      <Sheet>
+      <Sheet isFullBleed>
         <SheetRow
           icon="pencil-outline"
           title={t`Перейменувати`}

@@ -4,12 +4,11 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { PageStatus } from '../../api/PageStatus';
 import { RequestFallback } from '../../api/RequestFallback';
 import { useShowNotice, useStore } from '../../runtime/hooks';
 import { useScreenRefresh } from '../../runtime/useRefresh';
-import { EmptyState, Screen, SheetSegment, SPACING } from '../../ui';
+import { EmptyState, LIST_CONTENT_STYLE, Screen, SheetSegment } from '../../ui';
 import { ConversationListStore } from './ConversationListStore';
 import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow } from './ConversationRow';
@@ -55,7 +54,7 @@ export const ConversationsScreen = observer(function ConversationsScreen(): Reac
         estimatedItemSize={84}
         // A recycled row would inherit the swipe position of another conversation.
         recycleItems={false}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={LIST_CONTENT_STYLE}
         onEndReached={() => void loadMore()}
         ListFooterComponent={
           <PageStatus
@@ -83,8 +82,4 @@ export const ConversationsScreen = observer(function ConversationsScreen(): Reac
       )}
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
 });

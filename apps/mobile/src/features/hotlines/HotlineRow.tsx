@@ -1,8 +1,9 @@
 import { HOTLINES, type HotlineId } from '@legal-rights/content/hotlines';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useOpenUrl } from '../../runtime/hooks';
-import { Icon, SheetRow } from '../../ui';
+import { Icon, SheetRow, Text } from '../../ui';
 
 export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElement {
   const openUrl = useOpenUrl();
@@ -11,7 +12,11 @@ export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElemen
     <SheetRow
       title={title}
       description={description}
-      detail={phone}
+      detail={
+        <Text variant="mono" color="primary" style={styles.phone}>
+          {phone}
+        </Text>
+      }
       trailing={<Icon name="phone-outline" />}
       onPress={() =>
         openUrl(`tel:${phone.replaceAll(' ', '')}`, t`Не вдалося почати дзвінок. Наберіть ${phone} вручну.`)
@@ -19,3 +24,5 @@ export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElemen
     />
   );
 }
+
+const styles = StyleSheet.create({ phone: { fontSize: 16 } });

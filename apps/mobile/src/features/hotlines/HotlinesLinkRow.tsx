@@ -9,7 +9,7 @@ export function HotlinesLinkRow(): ReactElement {
     <SheetRow
       icon="phone-outline"
       title={t`Гарячі лінії`}
-      description={t`Безоплатний юрист, поліція, омбудсман`}
+      description={t`Безоплатний юрист, поліція`}
       onPress={() => navigation.navigate('Hotlines')}
     />
   );

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { Trans } from '@lingui/react/macro';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useStore } from '../../runtime/hooks';
@@ -8,6 +9,22 @@ import { ProfileStore } from './ProfileStore';
 export const QuotaCounter = observer(function QuotaCounter(): ReactElement | null {
   const { profile, isPro } = useStore(ProfileStore);
   if (!profile) return null;
+  if (isPro) return <Text variant="mono" color="primary">{t`PRO`}</Text>;
   const { remaining, limit } = profile.quota;
-  return <Text variant="mono">{isPro ? t`PRO` : t`Залишилося ${remaining} з ${limit} цього місяця`}</Text>;
+  // The figures are emphasized because the letter "з" resembles the digit 3.
+  return (
+    <Text variant="secondary">
+      <Trans>
+        Залишилося{' '}
+        <Text variant="strong" color="primary">
+          {remaining}
+        </Text>{' '}
+        з{' '}
+        <Text variant="strong" color="primary">
+          {limit}
+        </Text>{' '}
+        цього місяця
+      </Trans>
+    </Text>
+  );
 });

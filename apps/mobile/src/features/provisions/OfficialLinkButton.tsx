@@ -9,7 +9,7 @@ export function OfficialLinkButton({ url }: { url: string }): ReactElement {
     <Button
       variant="secondary"
       icon="open-in-new"
-      label={t`Відкрити на zakon.rada.gov.ua`}
+      label={t`Читати на zakon.rada.gov.ua`}
       onPress={() => openUrl(url)}
     />
   );

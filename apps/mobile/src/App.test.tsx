@@ -1,0 +1,35 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createTestRuntime } from '../test/createTestRuntime';
+import { createTestServices } from '../test/createTestServices';
+import { App } from './App';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+it('dials a hotline without an account or a connection', async () => {
+  const services = createTestServices();
+  await render(<App services={services} />);
+
+  await fireEvent.press(await screen.findByText('Гарячі лінії'));
+  await fireEvent.press(await screen.findByText('0 800 213 103'));
+
+  expect(services.openUrl).toHaveBeenCalledWith('tel:0800213103');
+});
+
+it('keeps the header and the other tabs working after a screen has crashed', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await createTestRuntime();
+  // A profile without a quota makes Home throw while it renders.
+  services.storedItems.set('account/values/profile', JSON.stringify({ version: 1, value: { plan: 'free' } }));
+  await render(<App services={services} />);
+
+  expect(await screen.findByText(/На цьому екрані стався збій/)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Мої права' })).toBeOnTheScreen();
+  expect(services.monitoring.reportError).toHaveBeenCalled();
+
+  await fireEvent.press(screen.getByText('Розмови'));
+  expect(await screen.findByText('Потрібен інтернет')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
