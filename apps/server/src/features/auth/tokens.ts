@@ -4,6 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { BaseContext } from '../../context.ts';
 import type { Row } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { memoizeByObject } from '../../memoizeByObject.ts';
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_TTL_MINUTES = 15;
@@ -15,15 +16,19 @@ interface SessionClaims {
   generation: number;
 }
 
-function getSigningKey(context: BaseContext): Uint8Array {
-  return Buffer.from(context.configuration.TOKEN_SECRET);
-}
+const importSigningKey = memoizeByObject(({ TOKEN_SECRET }: BaseContext['configuration']) =>
+  crypto.subtle.importKey('raw', Buffer.from(TOKEN_SECRET), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]),
+);
 
 export async function signTokens(
   context: BaseContext,
   authUid: string,
   session: Row<'Session'>,
 ): Promise<TokenResponse> {
+  const key = await importSigningKey(context.configuration);
   const now = context.clock.now();
   const signToken = (audience: Audience, expiresAt: Date): Promise<string> =>
     new SignJWT({ sid: session.id, generation: session.generation } satisfies SessionClaims)
@@ -32,7 +37,7 @@ export async function signTokens(
       .setAudience(audience)
       .setIssuedAt(now)
       .setExpirationTime(expiresAt)
-      .sign(getSigningKey(context));
+      .sign(key);
   return {
     token: await signToken('access', addMinutes(now, ACCESS_TOKEN_TTL_MINUTES)),
     refreshToken: await signToken('refresh', session.expiresAt),
@@ -45,9 +50,10 @@ export async function verifyToken(
   audience: Audience,
   token: string,
 ): Promise<SessionClaims> {
+  const key = await importSigningKey(context.configuration);
   try {
     const options = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
-    return (await jwtVerify<SessionClaims>(token, getSigningKey(context), options)).payload;
+    return (await jwtVerify<SessionClaims>(token, key, options)).payload;
   } catch (cause) {
     throw new ApiError('unauthorized', `The ${audience} token is missing, invalid or expired`, { cause });
   }

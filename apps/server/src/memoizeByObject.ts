@@ -1,0 +1,11 @@
+/** Caches a value for the lifetime of its key, such as a prepared statement per database client. */
+export function memoizeByObject<Key extends object, Value>(
+  createValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
