@@ -1,0 +1,2 @@
+export * from './analyzeText.ts';
+export * from './normalizeText.ts';
