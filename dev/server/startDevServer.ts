@@ -4,10 +4,10 @@ import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { handleProcessEvents } from '../../apps/server/src/process.ts';
 import { startServer, type RunningServer } from '../../apps/server/src/startServer.ts';
 import { systemClock } from '../../apps/server/src/systemClock.ts';
+import { createDevAnswerEngine } from './answers/createDevAnswerEngine.ts';
 import { corsFeature } from './corsFeature.ts';
 import { devMailer } from './devMailer.ts';
 import { DEV_ENVIRONMENT } from './environment.ts';
-import { FakeAnswerEngine } from './FakeAnswerEngine.ts';
 import { importInBackground } from './importInBackground.ts';
 import { prepareDatabase } from './prepareDatabase.ts';
 
@@ -17,11 +17,14 @@ export async function startDevServer(): Promise<RunningServer> {
     clock: systemClock,
     features: [corsFeature, ...FEATURES],
     prepareDatabase,
-    createAdapters: async (context) => ({
-      legislation: await openLegislation(context),
-      mailer: devMailer,
-      answerEngine: new FakeAnswerEngine(),
-    }),
+    async createAdapters(context) {
+      const legislation = await openLegislation(context);
+      return {
+        legislation,
+        mailer: devMailer,
+        answerEngine: createDevAnswerEngine(legislation, context),
+      };
+    },
   });
   handleProcessEvents(server);
   console.log(`API: http://localhost:${server.port} (sign-in codes are printed here)`);

@@ -1,9 +1,10 @@
+import { chatModelConfigurationSchema, createOpenAiChatModel } from './adapters/chatModel/openAiChatModel.ts';
 import { openLegislation } from './adapters/openLegislation.ts';
 import { createSmtpMailer, smtpConfigurationSchema } from './adapters/smtpMailer.ts';
 import { readEnvironment } from './configuration/readEnvironment.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
+import { ModelAnswerEngine } from './features/answers/model/ModelAnswerEngine.ts';
 import { FEATURES } from './features/index.ts';
-import { OperationalError } from './logging/OperationalError.ts';
 import { handleProcessEvents, runMain } from './process.ts';
 import { startServer } from './startServer.ts';
 import { systemClock } from './systemClock.ts';
@@ -14,14 +15,19 @@ await runMain(async () => {
     clock: systemClock,
     features: FEATURES,
     prepareDatabase: migrateDatabase,
-    adapterConfigurationSchemas: [smtpConfigurationSchema],
-    createAdapters: async (context) => ({
-      legislation: await openLegislation(context, { requiresCompleteIndex: true }),
-      mailer: createSmtpMailer(context.environment),
-      answerEngine: {
-        generateAnswer: () => Promise.reject(new OperationalError('ModelAnswerEngine is not implemented')),
-      },
-    }),
+    adapterConfigurationSchemas: [chatModelConfigurationSchema, smtpConfigurationSchema],
+    async createAdapters(context) {
+      const legislation = await openLegislation(context, { requiresCompleteIndex: true });
+      return {
+        legislation,
+        mailer: createSmtpMailer(context.environment),
+        answerEngine: new ModelAnswerEngine(
+          legislation,
+          createOpenAiChatModel(context.environment),
+          context.clock,
+        ),
+      };
+    },
   });
   handleProcessEvents(server);
 });
