@@ -1,4 +1,5 @@
 import { openLegislation } from '../../apps/server/src/adapters/openLegislation.ts';
+import { createModelTranscriber } from '../../apps/server/src/adapters/speech/modelTranscriber.ts';
 import { readEnvironment } from '../../apps/server/src/configuration/readEnvironment.ts';
 import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { handleProcessEvents } from '../../apps/server/src/process.ts';
@@ -6,8 +7,10 @@ import { startServer, type RunningServer } from '../../apps/server/src/startServ
 import { systemClock } from '../../apps/server/src/systemClock.ts';
 import { createDevAnswerEngine } from './answers/createDevAnswerEngine.ts';
 import { corsFeature } from './corsFeature.ts';
+import { createDevStoreVerifiers } from './createDevStoreVerifiers.ts';
 import { devMailer } from './devMailer.ts';
 import { DEV_ENVIRONMENT } from './environment.ts';
+import { FakeTranscriber } from './FakeTranscriber.ts';
 import { importInBackground } from './importInBackground.ts';
 import { prepareDatabase } from './prepareDatabase.ts';
 
@@ -22,6 +25,10 @@ export async function startDevServer(): Promise<RunningServer> {
       return {
         legislation,
         mailer: devMailer,
+        transcriber: context.environment.SPEECH_MODEL_URL
+          ? createModelTranscriber(context.environment)
+          : new FakeTranscriber(),
+        storeVerifiers: createDevStoreVerifiers(context.clock),
         answerEngine: createDevAnswerEngine(legislation, context),
       };
     },

@@ -8,8 +8,10 @@ import { createSession } from '../../apps/server/src/features/auth/sessions.ts';
 import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { startServer, type RunningServer } from '../../apps/server/src/startServer.ts';
 import { corsFeature } from '../../dev/server/corsFeature.ts';
+import { createDevStoreVerifiers } from '../../dev/server/createDevStoreVerifiers.ts';
 import { DEV_ENVIRONMENT } from '../../dev/server/environment.ts';
 import { FakeAnswerEngine } from '../../dev/server/FakeAnswerEngine.ts';
+import { FakeTranscriber } from '../../dev/server/FakeTranscriber.ts';
 import { createApiClient, type ApiClient } from './createApiClient.ts';
 import { createTestLegislation } from './createTestLegislation.ts';
 import { FakeClock } from './FakeClock.ts';
@@ -35,6 +37,7 @@ export interface TestServer extends RunningServer {
   url: string;
   clock: FakeClock;
   mailer: FakeMailer;
+  transcriber: FakeTranscriber;
   answerEngine: FakeAnswerEngine;
   logLines: string[];
   /** Sends a request without a token. */
@@ -52,7 +55,11 @@ let userCount = 0;
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const databaseUrl = createTestDatabaseUrl();
   const clock = new FakeClock();
-  const fakes = { mailer: new FakeMailer(), answerEngine: new FakeAnswerEngine() };
+  const fakes = {
+    mailer: new FakeMailer(),
+    transcriber: new FakeTranscriber(),
+    answerEngine: new FakeAnswerEngine(),
+  };
   const features = [...new Set([corsFeature, ...FEATURES, ...(options.features ?? [])])];
   const logLines: string[] = [];
   const server = await startServer({
@@ -71,6 +78,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     createAdapters: async (context) => ({
       ...fakes,
       legislation: await createTestLegislation(context),
+      storeVerifiers: createDevStoreVerifiers(clock),
       ...(await options.createAdapters?.(context)),
     }),
   });

@@ -1,6 +1,12 @@
 import { chatModelConfigurationSchema, createOpenAiChatModel } from './adapters/chatModel/openAiChatModel.ts';
 import { openLegislation } from './adapters/openLegislation.ts';
 import { createSmtpMailer, smtpConfigurationSchema } from './adapters/smtpMailer.ts';
+import {
+  createModelTranscriber,
+  speechModelConfigurationSchema,
+} from './adapters/speech/modelTranscriber.ts';
+import { createStoreVerifiers } from './adapters/stores/createStoreVerifiers.ts';
+import { storeConfigurationSchema } from './adapters/stores/storeConfiguration.ts';
 import { readEnvironment } from './configuration/readEnvironment.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { ModelAnswerEngine } from './features/answers/model/ModelAnswerEngine.ts';
@@ -15,12 +21,23 @@ await runMain(async () => {
     clock: systemClock,
     features: FEATURES,
     prepareDatabase: migrateDatabase,
-    adapterConfigurationSchemas: [chatModelConfigurationSchema, smtpConfigurationSchema],
+    adapterConfigurationSchemas: [
+      speechModelConfigurationSchema,
+      storeConfigurationSchema,
+      chatModelConfigurationSchema,
+      smtpConfigurationSchema,
+    ],
     async createAdapters(context) {
       const legislation = await openLegislation(context, { requiresCompleteIndex: true });
       return {
         legislation,
         mailer: createSmtpMailer(context.environment),
+        transcriber: createModelTranscriber(context.environment),
+        storeVerifiers: createStoreVerifiers(context, {
+          fetch,
+          clock: context.clock,
+          enableOnlineChecks: true,
+        }),
         answerEngine: new ModelAnswerEngine(
           legislation,
           createOpenAiChatModel(context.environment),

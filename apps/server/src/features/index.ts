@@ -5,6 +5,8 @@ import { legislationFeature } from './legislation/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
 import { profileFeature } from './profile/feature.ts';
 import { questionsFeature } from './questions/feature.ts';
+import { subscriptionsFeature } from './subscriptions/feature.ts';
+import { transcriptionFeature } from './transcription/feature.ts';
 
 export const FEATURES: Feature[] = [
   authFeature,
@@ -12,5 +14,7 @@ export const FEATURES: Feature[] = [
   questionsFeature,
   conversationsFeature,
   messagesFeature,
+  subscriptionsFeature,
+  transcriptionFeature,
   legislationFeature,
 ];
