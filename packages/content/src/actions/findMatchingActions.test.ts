@@ -53,3 +53,9 @@ it('matches a guide, and links only to guides that exist', () => {
   const linkedIds = [...DEADLINES, ...DRAFTS].flatMap(({ links }) => links.guideIds);
   expect(GUIDES.map(({ id }) => id)).toEqual(expect.arrayContaining(linkedIds));
 });
+
+it('links deadlines only to drafts that exist', () => {
+  expect(DRAFTS.map(({ id }) => id)).toEqual(
+    expect.arrayContaining(DEADLINES.flatMap(({ draftIds }) => draftIds ?? [])),
+  );
+});

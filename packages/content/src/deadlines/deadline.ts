@@ -60,6 +60,8 @@ const deadlineEntrySchema = object({
   /** Whether and how a missed period is renewed, or what the user can do once the other party is late. */
   afterExpiry: citedTextSchema,
   links: actionLinksSchema,
+  /** Drafts that the calculator offers as the next step. */
+  draftIds: array(string().required()),
 }).noUnknown();
 
 export const deadlineFileSchema = object({
