@@ -1,3 +1,4 @@
+import type { DocumentFacts } from '@legal-rights/contracts/documents';
 import { addPeriod, skipWeekend, type CalendarDate } from '../dates/index.ts';
 import type { Deadline } from './deadline.ts';
 
@@ -17,4 +18,12 @@ export function calculateDeadline(deadline: Deadline, startDate: CalendarDate): 
   if (workingDate === endDate) return { lastDate: endDate };
   const { skipsWeekend, weekendNote } = deadline.countingRule;
   return { lastDate: skipsWeekend ? workingDate : endDate, weekendNote };
+}
+
+/** Returns the start that a document analysis implies, if it has read one. */
+export function getStartDate(
+  { startFact }: Deadline,
+  facts: DocumentFacts | undefined,
+): CalendarDate | undefined {
+  return startFact && facts?.[startFact];
 }

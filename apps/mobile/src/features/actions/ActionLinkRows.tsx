@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { SheetRow } from '../../ui';
+
+export function ActionLinkRows(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SheetRow
+        icon="calendar-clock-outline"
+        title={t`Калькулятор строків`}
+        description={t`Останній день і нагадування про нього`}
+        onPress={() => navigation.navigate('Deadlines')}
+      />
+      <SheetRow
+        icon="file-document-edit-outline"
+        title={t`Заяви і скарги`}
+        description={t`Готовий документ із ваших відповідей`}
+        onPress={() => navigation.navigate('Drafts')}
+      />
+    </>
+  );
+}

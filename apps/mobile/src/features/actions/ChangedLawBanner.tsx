@@ -1,0 +1,28 @@
+import type { Citation } from '@legal-rights/contracts/legislation';
+import { t } from '@lingui/core/macro';
+import { observer } from 'mobx-react-lite';
+import { useCallback, type ReactElement } from 'react';
+import { useStore } from '../../runtime/hooks';
+import { useRefresh } from '../../runtime/useRefresh';
+import { Banner } from '../../ui';
+import { ProvisionChangeStore } from '../provisions/ProvisionChangeStore';
+
+export const ChangedLawBanner = observer(function ChangedLawBanner({
+  citations,
+}: {
+  citations: Citation[];
+}): ReactElement | null {
+  const changes = useStore(ProvisionChangeStore);
+  useRefresh(useCallback(() => changes.checkWordings(citations), [changes, citations]));
+  const labels = citations
+    .flatMap((citation) => (changes.isChanged(citation) ? citation.label : []))
+    .join(', ');
+  if (!labels) return null;
+  return (
+    <Banner
+      tone="caution"
+      title={t`Закон змінився`}
+      message={t`Цей текст підготовлено за попередньою редакцією: ${labels}. Звірте його з чинною або порадьтеся з юристом.`}
+    />
+  );
+});
