@@ -7,7 +7,6 @@ import { Hono } from 'hono';
 import { afterAll, afterEach } from 'vitest';
 import { createStoreVerifiers } from '../../../apps/server/src/adapters/stores/createStoreVerifiers.ts';
 import type { StoreTransport } from '../../../apps/server/src/adapters/stores/storeTransport.ts';
-import { subscriptionsFeature } from '../../../apps/server/src/features/subscriptions/feature.ts';
 import { systemClock } from '../../../apps/server/src/systemClock.ts';
 import { setUpLoopbackServer } from '../setUpLoopbackServer.ts';
 import { setUpTestServer } from '../setUpTestServer.ts';
@@ -57,7 +56,6 @@ export async function setUpStores() {
     },
   };
   const server = await setUpTestServer({
-    features: [subscriptionsFeature],
     environment: createEnvironment(stores.apple, stores.google),
     createAdapters: (context) => ({ storeVerifiers: createStoreVerifiers(context, transport) }),
   });

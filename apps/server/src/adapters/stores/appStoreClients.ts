@@ -29,7 +29,7 @@ export function createAppStoreClients(
     ): ReturnType<MakeFetchRequest> {
       const url = `${BASE_URLS[environment]}${path}?${query.toString()}`;
       const request = { method, body, headers, signal: AbortSignal.timeout(STORE_TIMEOUT_MS) };
-      return transport.fetch(url, request as RequestInit) as unknown as ReturnType<MakeFetchRequest>;
+      return transport.fetch(url, request) as unknown as ReturnType<MakeFetchRequest>;
     }
   }
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
-import { afterEach, expect, it } from 'vitest';
-import { FAKE_TRANSCRIPT, FakeTranscriber } from '../../../../../dev/server/FakeTranscriber.ts';
+import { expect, it } from 'vitest';
+import { FAKE_TRANSCRIPT } from '../../../../../dev/server/FakeTranscriber.ts';
 import { setUpTestServer } from '../../../../../test/support/setUpTestServer.ts';
 import {
   getDuration,
@@ -10,15 +10,9 @@ import {
 } from '../../../../../test/support/synthesizeAudio.ts';
 import { encodeWav } from '../../adapters/speech/encodeWav.ts';
 import { splitSpeech } from '../../adapters/speech/splitSpeech.ts';
-import { transcriptionFeature } from './feature.ts';
 
-const transcriber = new FakeTranscriber();
-const server = await setUpTestServer({
-  features: [transcriptionFeature],
-  environment: { RATE_LIMIT_MULTIPLIER: '1' },
-  createAdapters: () => ({ transcriber }),
-});
-afterEach(() => transcriber.reset());
+const server = await setUpTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1' } });
+const { transcriber } = server;
 
 /** Each file is 2 s of `createVoice()`, encoded by ffmpeg. */
 const FIXTURE_NAMES = ['mono.m4a', 'stereo.m4a', 'fragmented.mp4', 'streamed.webm', 'voice.ogg', 'voice.mp3'];
