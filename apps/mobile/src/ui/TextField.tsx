@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import type { ComponentProps, ReactElement } from 'react';
+import { TextInput } from 'react-native-paper';
 import { Column } from './layout';
 import { Text } from './Text';
 import { useColors } from './theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'theme' | 'ref'> {
+export interface TextFieldProps extends Omit<
+  ComponentProps<typeof TextInput>,
+  'label' | 'error' | 'mode' | 'theme' | 'ref'
+> {
   label: string;
   hint?: string;
   errorMessage?: string;

@@ -1,4 +1,5 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { configureFonts, useTheme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './palette';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -14,45 +15,66 @@ export const TYPOGRAPHY = {
   mono: { fontFamily: 'IBMPlexMono_500Medium', fontSize: 13, lineHeight: 18 },
 } as const;
 
-export interface AppTheme extends MD3Theme {
+export interface AppTheme extends Pick<MD3Theme, 'dark' | 'roundness' | 'fonts' | 'colors'> {
   appColors: Colors;
 }
 
-function createTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
+/** Sets every colour itself, because importing one of Paper's base themes bundles all of its components. */
+function createTheme(colors: Colors, { dark }: { dark: boolean }): AppTheme {
   return {
-    ...baseTheme,
+    dark,
     appColors: colors,
     roundness: RADIUS,
     fonts: configureFonts({
       config: { fontFamily: TYPOGRAPHY.body.fontFamily, fontWeight: '400', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
       onPrimaryContainer: colors.primary,
+      secondary: colors.primary,
+      onSecondary: colors.onPrimary,
       secondaryContainer: colors.primaryContainer,
       onSecondaryContainer: colors.primary,
+      tertiary: colors.cautionText,
+      onTertiary: colors.cautionContainer,
+      tertiaryContainer: colors.cautionContainer,
+      onTertiaryContainer: colors.cautionText,
       background: colors.background,
       onBackground: colors.text,
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.primaryContainer,
       onSurfaceVariant: colors.secondaryText,
+      surfaceDisabled: colors.divider,
+      onSurfaceDisabled: colors.outline,
       inverseSurface: colors.text,
       inverseOnSurface: colors.surface,
       inversePrimary: colors.primaryContainer,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.dangerText,
+      onError: colors.surface,
+      errorContainer: colors.dangerContainer,
+      onErrorContainer: colors.dangerText,
       backdrop: colors.backdrop,
+      scrim: colors.backdrop,
+      shadow: 'transparent',
+      elevation: {
+        level0: 'transparent',
+        level1: colors.surface,
+        level2: colors.surface,
+        level3: colors.surface,
+        level4: colors.surface,
+        level5: colors.surface,
+      },
     },
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, { dark: false });
+export const DARK_THEME = createTheme(DARK_COLORS, { dark: true });
 
 export function useColors(): Colors {
   return useTheme<AppTheme>().appColors;
