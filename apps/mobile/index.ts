@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Linking } from 'react-native';
 import { App } from './src/App';
 import { crossPlatformServices } from './src/device/crossPlatformServices';
 import { openEncryptedStorage } from './src/device/encryptedStorage';
+import { expoBilling } from './src/device/expoBilling';
 import { expoSecretStore } from './src/device/expoSecretStore';
+import { expoTemporaryFiles } from './src/device/expoTemporaryFiles';
 import { createSentryMonitoring } from './src/device/sentryMonitoring';
 import type { AppServices } from './src/runtime/services';
 
@@ -15,6 +18,9 @@ const services: AppServices = {
   apiUrl,
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   openStorage: () => openEncryptedStorage(expoSecretStore),
+  billing: expoBilling,
+  temporaryFiles: expoTemporaryFiles,
+  openSettings: () => Linking.openSettings(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -6,7 +6,9 @@ import type { AppServices } from '@legal-rights/mobile/src/runtime/services';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import './browser.css';
+import { createBrowserBilling } from './browserBilling';
 import { browserSecretStore } from './browserSecretStore';
+import { browserTemporaryFiles } from './browserTemporaryFiles';
 import { consoleMonitoring } from './consoleMonitoring';
 
 declare global {
@@ -21,6 +23,9 @@ const services: AppServices = {
   apiUrl: window.API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   monitoring: consoleMonitoring,
   openStorage: () => openEncryptedStorage(browserSecretStore),
+  billing: createBrowserBilling(),
+  temporaryFiles: browserTemporaryFiles,
+  openSettings: () => Promise.resolve(alert('Дозволи сайту можна змінити біля адресного рядка браузера.')),
 };
 
 registerRootComponent(() => createElement(App, { services }));

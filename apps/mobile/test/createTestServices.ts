@@ -1,4 +1,5 @@
 import type { AppServices } from '../src/runtime/services';
+import { createTestBilling, createTestMicrophone } from './createTestDevices';
 
 type RouteHandler = (request: Request) => Response | Promise<Response>;
 
@@ -43,6 +44,10 @@ export function createTestServices(overrides: Partial<AppServices> = {}): TestSe
     }),
     network: { subscribe: jest.fn() },
     monitoring: { setUserId: jest.fn(), reportError: jest.fn(), reportFailedCall: jest.fn() },
+    billing: createTestBilling(),
+    microphone: createTestMicrophone(),
+    temporaryFiles: { readFile: jest.fn(async () => new Blob(['content'])), deleteFile: jest.fn() },
+    openSettings: jest.fn(async () => {}),
     ...overrides,
   } as TestServices;
 }

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import type { AppServices } from '../runtime/services';
+import { expoMicrophone } from './expoMicrophone';
 import { expoNetworkMonitor } from './network';
 
 /** Adapters that work on iOS, on Android and in a browser, so every entry point passes the same ones. */
@@ -12,4 +13,5 @@ export const crossPlatformServices = {
   copyText: (text) => setStringAsync(text),
   openUrl: (url) => Linking.openURL(url),
   network: expoNetworkMonitor,
+  microphone: expoMicrophone,
 } satisfies Partial<AppServices>;

@@ -1,6 +1,9 @@
+import type { Billing } from '../device/billing';
 import type { KeyValueStorage } from '../device/encryptedStorage';
+import type { Microphone } from '../device/microphone';
 import type { Monitoring } from '../device/monitoring';
 import type { NetworkMonitor } from '../device/network';
+import type { TemporaryFiles } from '../device/temporaryFiles';
 
 /** Every external dependency of the app. An entry point passes them to `<App services>`. */
 export interface AppServices {
@@ -14,4 +17,9 @@ export interface AppServices {
   openStorage: () => Promise<KeyValueStorage>;
   network: NetworkMonitor;
   monitoring: Monitoring;
+  billing: Billing;
+  microphone: Microphone;
+  temporaryFiles: TemporaryFiles;
+  /** Opens the app's permissions in the system settings. */
+  openSettings: () => Promise<unknown>;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OutboxStore } from '../features/chat/OutboxStore';
 import { HistoryStore } from '../features/conversations/HistoryStore';
+import { usePurchaseRecovery } from '../features/paywall/usePurchaseRecovery';
 import { ProfileStore } from '../features/profile/ProfileStore';
 import { useMonitoredUser } from '../features/profile/useMonitoredUser';
 import { useIsOnline, useIsSignedIn, useRuntime, useStore } from '../runtime/hooks';
@@ -11,6 +12,7 @@ const CONNECTION_CHECK_INTERVAL_MS = 5000;
 
 function AccountTasks(): null {
   useMonitoredUser();
+  usePurchaseRecovery();
   useRefresh(useStore(ProfileStore).refresh);
   useRefresh(useStore(OutboxStore).resumeQuestions);
   useRefresh(useStore(HistoryStore).synchronizeHistory);

@@ -6,6 +6,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { Column, RADIUS, Row, SPACING, Text, TOUCH_TARGET_SIZE, TYPOGRAPHY, useColors } from '../../ui';
 import { QuotaCounter } from '../profile/QuotaCounter';
+import { VoiceInput } from '../voice/VoiceInput';
 import type { ChatParams } from './chatParams';
 import { ComposerActions } from './ComposerActions';
 import { useComposer } from './useComposer';
@@ -30,7 +31,7 @@ export const Composer = observer(function Composer({
   const { text, errorCode, setText } = composer;
   const compactPlaceholder = chat.conversationId ? t`Уточніть…` : t`Що сталося?`;
   return (
-    <Column gap="sm">
+    <VoiceInput draftKey={composer.draftKey}>
       <Column gap={isExpanded ? 'md' : 'sm'} style={!isExpanded && styles.compact}>
         <Column gap="xs" isFlexible={!isExpanded}>
           <TextInput
@@ -68,7 +69,7 @@ export const Composer = observer(function Composer({
           </Text>
         )}
       </Row>
-    </Column>
+    </VoiceInput>
   );
 });
 

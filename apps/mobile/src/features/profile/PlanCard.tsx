@@ -6,6 +6,7 @@ import { RequestFallback } from '../../api/RequestFallback';
 import { formatDate, formatDayAndMonth } from '../../i18n/formatDate';
 import { useStore } from '../../runtime/hooks';
 import { Button, Column, FolderCard, Text } from '../../ui';
+import { SubscriptionDetails } from '../paywall/SubscriptionDetails';
 import { ProfileStore } from './ProfileStore';
 
 export const PlanCard = observer(function PlanCard(): ReactElement {
@@ -28,6 +29,7 @@ export const PlanCard = observer(function PlanCard(): ReactElement {
         {isPro && expiryDate ? <Text variant="mono">{t`Діє до ${expiryDate}`}</Text> : null}
       </Column>
       {!isPro && <Button label={t`Дізнатися про PRO`} onPress={() => navigation.navigate('Paywall')} />}
+      <SubscriptionDetails />
     </FolderCard>
   );
 });
