@@ -5,8 +5,11 @@ import { App } from './src/App';
 import { crossPlatformServices } from './src/device/crossPlatformServices';
 import { openEncryptedStorage } from './src/device/encryptedStorage';
 import { expoBilling } from './src/device/expoBilling';
+import { createExpoFileSharer } from './src/device/expoFileSharer';
+import { createExpoNotificationScheduler } from './src/device/expoNotifications';
 import { expoSecretStore } from './src/device/expoSecretStore';
 import { expoTemporaryFiles } from './src/device/expoTemporaryFiles';
+import { NativeDatePicker } from './src/device/NativeDatePicker';
 import { createSentryMonitoring } from './src/device/sentryMonitoring';
 import type { AppServices } from './src/runtime/services';
 
@@ -18,6 +21,9 @@ const services: AppServices = {
   apiUrl,
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   openStorage: () => openEncryptedStorage(expoSecretStore),
+  notifications: createExpoNotificationScheduler(),
+  fileSharer: createExpoFileSharer(),
+  DatePicker: NativeDatePicker,
   billing: expoBilling,
   temporaryFiles: expoTemporaryFiles,
   openSettings: () => Linking.openSettings(),

@@ -7,6 +7,9 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import './browser.css';
 import { createBrowserBilling } from './browserBilling';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileSharer } from './browserFileSharer';
+import { browserNotifications } from './browserNotifications';
 import { browserSecretStore } from './browserSecretStore';
 import { browserTemporaryFiles } from './browserTemporaryFiles';
 import { consoleMonitoring } from './consoleMonitoring';
@@ -23,6 +26,9 @@ const services: AppServices = {
   apiUrl: window.API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   monitoring: consoleMonitoring,
   openStorage: () => openEncryptedStorage(browserSecretStore),
+  notifications: browserNotifications,
+  fileSharer: browserFileSharer,
+  DatePicker: BrowserDatePicker,
   billing: createBrowserBilling(),
   temporaryFiles: browserTemporaryFiles,
   openSettings: () => Promise.resolve(alert('Дозволи сайту можна змінити біля адресного рядка браузера.')),

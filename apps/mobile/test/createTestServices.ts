@@ -43,6 +43,12 @@ export function createTestServices(overrides: Partial<AppServices> = {}): TestSe
       removeItems: async (keys) => keys.forEach((key) => storedItems.delete(key)),
     }),
     network: { subscribe: jest.fn() },
+    notifications: {
+      hasPermission: jest.fn(() => Promise.resolve(true)),
+      requestPermission: jest.fn(),
+      replaceNotifications: jest.fn(),
+      subscribeToTaps: jest.fn(),
+    },
     monitoring: { setUserId: jest.fn(), reportError: jest.fn(), reportFailedCall: jest.fn() },
     billing: createTestBilling(),
     microphone: createTestMicrophone(),

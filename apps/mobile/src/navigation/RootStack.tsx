@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { aboutScreens } from '../features/about/routes';
+import { actionScreens } from '../features/actions/routes';
 import { authScreens } from '../features/auth/routes';
 import { categoryScreens } from '../features/categories/routes';
 import { chatScreens } from '../features/chat/routes';
@@ -43,6 +44,7 @@ export const RootStack = createNativeStackNavigator({
     Public: {
       screens: {
         ...aboutScreens,
+        ...actionScreens,
         ...hotlineScreens,
         ...provisionScreens,
       },

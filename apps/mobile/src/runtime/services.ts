@@ -1,8 +1,12 @@
+import type { ComponentType } from 'react';
+import type { DatePickerProps } from '../device/datePicker';
 import type { Billing } from '../device/billing';
 import type { KeyValueStorage } from '../device/encryptedStorage';
 import type { Microphone } from '../device/microphone';
+import type { FileSharer } from '../device/fileSharer';
 import type { Monitoring } from '../device/monitoring';
 import type { NetworkMonitor } from '../device/network';
+import type { NotificationScheduler } from '../device/notifications';
 import type { TemporaryFiles } from '../device/temporaryFiles';
 
 /** Every external dependency of the app. An entry point passes them to `<App services>`. */
@@ -17,6 +21,9 @@ export interface AppServices {
   openStorage: () => Promise<KeyValueStorage>;
   network: NetworkMonitor;
   monitoring: Monitoring;
+  notifications: NotificationScheduler;
+  fileSharer: FileSharer;
+  DatePicker: ComponentType<DatePickerProps>;
   billing: Billing;
   microphone: Microphone;
   temporaryFiles: TemporaryFiles;

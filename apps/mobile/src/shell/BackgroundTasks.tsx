@@ -4,6 +4,7 @@ import { HistoryStore } from '../features/conversations/HistoryStore';
 import { usePurchaseRecovery } from '../features/paywall/usePurchaseRecovery';
 import { ProfileStore } from '../features/profile/ProfileStore';
 import { useMonitoredUser } from '../features/profile/useMonitoredUser';
+import { useReminderNotifications } from '../features/reminders/useReminderNotifications';
 import { useIsOnline, useIsSignedIn, useRuntime, useStore } from '../runtime/hooks';
 import { useInterval } from '../runtime/useInterval';
 import { useRefresh } from '../runtime/useRefresh';
@@ -23,5 +24,6 @@ function AccountTasks(): null {
 export function BackgroundTasks(): ReactElement | null {
   const { api } = useRuntime();
   useInterval(() => api.checkConnection(), CONNECTION_CHECK_INTERVAL_MS, !useIsOnline());
+  useReminderNotifications();
   return useIsSignedIn() ? <AccountTasks /> : null;
 }

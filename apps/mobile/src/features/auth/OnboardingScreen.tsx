@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../ui';
 import { AboutSection } from '../about/AboutSection';
+import { ActionLinkRows } from '../actions/ActionLinkRows';
 import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
 import { signOut } from './session';
 
@@ -50,6 +51,7 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactEleme
       <Section title={t`Терміново, без входу`}>
         <Sheet>
           <HotlinesLinkRow />
+          <ActionLinkRows />
         </Sheet>
       </Section>
       <AboutSection />

@@ -1,6 +1,7 @@
 import type { CodeRequest, CodeResponse, TokenResponse, VerifyRequest } from '@legal-rights/contracts/auth';
 import type { ApiResult } from '../../api/apiResult';
 import type { AppRuntime } from '../../runtime/AppRuntime';
+import { DraftFormStore } from '../drafts/DraftFormStore';
 
 export function requestSignInCode(
   runtime: AppRuntime,
@@ -22,7 +23,11 @@ export async function signIn(runtime: AppRuntime, request: VerifyRequest): Promi
 /** Clears the device before it revokes the session, so that signing out works without a connection. */
 export async function signOut(runtime: AppRuntime): Promise<void> {
   const refreshToken = runtime.session.get()?.tokens?.refreshToken;
-  await Promise.all([runtime.clearAccountScope(), runtime.session.set(null)]);
+  await Promise.all([
+    runtime.clearAccountScope(),
+    runtime.session.set(null),
+    runtime.getStore(DraftFormStore).clearForms(),
+  ]);
   if (refreshToken) await runtime.api.requestPublic('POST /auth/sign-out', { json: { refreshToken } });
 }
 

@@ -2,6 +2,7 @@ import type { Conversation } from '@legal-rights/contracts/conversations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, RADIUS, SPACING, Text, useColors } from '../../ui';
+import { MatchingActions } from '../actions/MatchingActions';
 import { AnswerCard } from '../answers/AnswerCard';
 import type { Exchange } from './createExchanges';
 import { FailedAnswer, FailedQuestion } from './failureCards';
@@ -35,6 +36,7 @@ export function ExchangeView({ exchange, conversation }: Props): ReactElement {
         </View>
       )}
       <Reply exchange={exchange} conversation={conversation} />
+      {exchange.answer && <MatchingActions citations={exchange.answer.citations} />}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import { Screen } from '../../ui';
 import { CategoryTiles } from '../categories/CategoryTiles';
 import { UnansweredQuestions } from '../chat/UnansweredQuestions';
 import { RecentConversations } from '../conversations/RecentConversations';
+import { UpcomingReminders } from '../reminders/UpcomingReminders';
 import { QuestionCard } from './QuestionCard';
 import { ToolsSection } from './ToolsSection';
 
@@ -12,6 +13,7 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <QuestionCard />
       <UnansweredQuestions />
+      <UpcomingReminders />
       <CategoryTiles />
       <RecentConversations title={t`Останні розмови`} maxCount={2} />
       <ToolsSection />
