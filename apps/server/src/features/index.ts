@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { authFeature } from './auth/feature.ts';
 import { conversationsFeature } from './conversations/feature.ts';
+import { draftsFeature } from './drafts/feature.ts';
 import { legislationFeature } from './legislation/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
 import { profileFeature } from './profile/feature.ts';
@@ -17,4 +18,5 @@ export const FEATURES: Feature[] = [
   subscriptionsFeature,
   transcriptionFeature,
   legislationFeature,
+  draftsFeature,
 ];
