@@ -12,7 +12,7 @@ const annotationSchema = object({
   /** Search keys only, in Ukrainian, surzhyk and Russian. */
   questions: array(string().required()).required().min(3),
   category: string().oneOf(CATEGORIES).required(),
-  period: string().oneOf(['wartime', 'peacetime']),
+  period: string().oneOf(['wartime', 'peacetime'] as const),
   /** Marks a frequently needed rule, which ranks above an equally similar rare one. */
   isCore: boolean(),
   /** Provisions that an answer needs with this one, such as its sanction or its wartime override. */
