@@ -45,7 +45,7 @@ export const provisionResponseSchema = citationSchema.omit(['paragraphIndexes'])
     }),
   ).required(),
   /** How the wording in this response relates to the law in force. */
-  status: string().oneOf(['current', 'changed', 'excluded']).required(),
+  status: string().oneOf(['current', 'changed', 'excluded'] as const).required(),
   /** When the Rada API last confirmed the act's edition. Null after a directory import. */
   confirmedAt: string().nullable().defined(),
   /** True when a later edition of the act is known to exist but is not imported. */
@@ -54,18 +54,16 @@ export const provisionResponseSchema = citationSchema.omit(['paragraphIndexes'])
 
 export type ProvisionResponse = InferType<typeof provisionResponseSchema>;
 
-export const actListResponseSchema = object({
-  acts: array(
-    object({
-      actId: string().required(),
-      title: string().required(),
-      url: string().required(),
-      /** Null until the act is imported. */
-      editionDate: string().nullable().defined(),
-      confirmedAt: string().nullable().defined(),
-    }),
-  ).required(),
+export const actSummarySchema = object({
+  actId: string().required(),
+  title: string().required(),
+  url: string().required(),
+  /** Null until the act is imported. */
+  editionDate: string().nullable().defined(),
+  confirmedAt: string().nullable().defined(),
 });
+
+export const actListResponseSchema = object({ acts: array(actSummarySchema).required() });
 
 export type ActListResponse = InferType<typeof actListResponseSchema>;
 

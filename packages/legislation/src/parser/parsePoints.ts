@@ -2,7 +2,7 @@ import { compareProvisionNumbers, parseRomanNumeral } from '../text/index.ts';
 import type { Line } from './readLines.ts';
 import { nestScope, qualifyNumber, splitLines, type Scope, type Segment } from './segment.ts';
 
-const POINT = /^(\d+(?:-\d+)?)\. /;
+const POINT = /^(\d+(?:-\d+)?)\.(?= |\p{Lu})/u;
 const DECIMAL_POINT = /^(\d+(?:-\d+)?(?:\.\d+(?:-\d+)?)?)(?:\.(?!\d)|(?<=\.\d+)(?= \p{Lu}))/u;
 const QUOTED_POINT = /^["“«] ?(\d+(?:-\d+)?)\. /;
 const ROMAN_SECTION = /^(?:Розділ ([IVXІХ]+)$|([IVXІХ]+)\. \p{Lu})/u;

@@ -1,1 +1,8 @@
+export { extractWords, foldLetters } from '@legal-rights/content/text';
+export * from './bm25Index.ts';
+export { describeProvision } from './buildCorpus.ts';
+export * from './createLegislationIndex.ts';
+export * from './findActMentions.ts';
+export * from './rankingWeights.ts';
 export * from './types.ts';
+export * from './searchContent.ts';

@@ -21,6 +21,9 @@ export interface Rule {
   category: Category;
   /** `wartime`: applies only under martial law or mobilisation. `peacetime`: a wartime rule displaces it. */
   period?: 'wartime' | 'peacetime';
+  isCore?: boolean;
+  /** Provisions that an answer needs with this rule, such as its sanction or its wartime override. */
+  links: { provisionId: ProvisionId; paragraphIndex?: number }[];
 }
 
 export interface SearchQuery {
@@ -34,12 +37,12 @@ export interface SearchQuery {
 
 export interface SearchResult {
   provision: IndexedProvision;
-  /** Relevance in standard deviations above the mean of all rules. Comparable between queries. */
+  /** Relevance in log-odds: a lead of 1 makes a result about 2.7 times as likely to be the governing one. */
   score: number;
   /** `reference`: the question names it. `link`: a higher result depends on it. */
   origin: 'reference' | 'match' | 'link';
   /** The provision's rules, best match first. Empty for a provision without annotations. */
-  rules: (Rule & { score: number; linkedProvisionIds: ProvisionId[] })[];
+  rules: (Rule & { score: number })[];
   /** Indexes into `provision.paragraphs` of the best-matching text. */
   paragraphIndexes: number[];
 }
@@ -74,6 +77,8 @@ export interface LegislationIndex {
   /** Number of imported provisions in force. */
   readonly provisionCount: number;
   getProvision(provisionId: ProvisionId): IndexedProvision | undefined;
+  /** True when the act is imported and the provision no longer has the wording with `hash`. */
+  hasWordingChanged(provisionId: ProvisionId, hash: string): boolean;
   findReferences(text: string): ProvisionReference[];
   searchProvisions(query: SearchQuery): Promise<SearchResponse>;
 }

@@ -23,7 +23,7 @@ export function parseRadaHtml(html: string): RadaHtmlDocument {
   let anchor: string | undefined;
 
   function endLine(): void {
-    const lineText = text.replace('[ image ]', '').trim();
+    const lineText = text.trim();
     if (lineText) document.lines.push({ text: lineText, anchor });
     text = '';
   }

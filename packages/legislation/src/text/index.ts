@@ -1,2 +1,2 @@
-export * from './normalizeText.ts';
+export * from '@legal-rights/content/text';
 export * from './provisionNumbers.ts';

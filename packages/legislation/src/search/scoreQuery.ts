@@ -1,0 +1,52 @@
+import { normalizeText } from '../text/index.ts';
+import { averageVectors, normalizeLength } from '../vectors/index.ts';
+import type { PassageScorer } from './createPassageScorer.ts';
+import type { RankingWeights } from './rankingWeights.ts';
+import { splitQuestion } from './splitQuestion.ts';
+import type { SearchQuery, TextEmbedder } from './types.ts';
+
+const CONTEXT_QUESTION_COUNT = 2;
+
+export interface QueryScores {
+  scores: Float32Array;
+  questionVector?: Float32Array;
+}
+
+/** The embedding model reads capitals as different words, so a question typed in capitals is lower-cased. */
+function prepareText(text: string): string {
+  const normalizedText = normalizeText(text).replaceAll('’', "'");
+  return /\p{Ll}/u.test(normalizedText) ? normalizedText : normalizedText.toLowerCase();
+}
+
+/** Scores every passage against a question, the parts of a long question and the conversation. */
+export async function scoreQuery(
+  { question, previousQuestions = [] }: SearchQuery,
+  scorePassages: PassageScorer,
+  embedder: TextEmbedder | undefined,
+  weights: RankingWeights,
+): Promise<QueryScores> {
+  const { focus, background } = splitQuestion(prepareText(question));
+  const context = previousQuestions
+    .slice(-CONTEXT_QUESTION_COUNT)
+    .map((text) => splitQuestion(prepareText(text)).focus);
+  const parts = [focus, ...background];
+  const texts = context.length > 0 ? [...parts, [...context, focus].join(' ')] : parts;
+  const embeddings = embedder?.isLoaded ? await embedder.embedTexts(texts) : undefined;
+  const scoreLists = texts.map((text, index) => scorePassages(text, embeddings?.[index], weights));
+
+  let scores = scoreLists
+    .slice(0, parts.length)
+    .reduce((best, partScores) =>
+      best.map((score, index) => Math.max(score, weights.backgroundWeight * partScores[index]!)),
+    );
+  const conversationScores = scoreLists[parts.length];
+  if (conversationScores) {
+    scores = scores.map(
+      (score, index) => score + weights.conversationShare * (conversationScores[index]! - score),
+    );
+  }
+  return {
+    scores,
+    questionVector: embeddings && normalizeLength(averageVectors(embeddings.slice(0, parts.length))),
+  };
+}

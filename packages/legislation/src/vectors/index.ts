@@ -1,0 +1,3 @@
+export * from './generateVectors.ts';
+export * from './projection.ts';
+export * from './vectorMath.ts';
