@@ -53,7 +53,6 @@ export const ExchangeList = observer(function ExchangeList({
           />
         )
       }
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={LIST_CONTENT_STYLE}
     />
   );
