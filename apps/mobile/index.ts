@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { App } from './src/App';
 import { crossPlatformServices } from './src/device/crossPlatformServices';
 import { openEncryptedStorage } from './src/device/encryptedStorage';
@@ -8,6 +8,7 @@ import { expoBilling } from './src/device/expoBilling';
 import { createExpoFileSharer } from './src/device/expoFileSharer';
 import { createExpoNotificationScheduler } from './src/device/expoNotifications';
 import { expoSecretStore } from './src/device/expoSecretStore';
+import { expoSmsComposer } from './src/device/expoSmsComposer';
 import { expoTemporaryFiles } from './src/device/expoTemporaryFiles';
 import { NativeDatePicker } from './src/device/NativeDatePicker';
 import { createSentryMonitoring } from './src/device/sentryMonitoring';
@@ -21,6 +22,8 @@ const services: AppServices = {
   apiUrl,
   monitoring: createSentryMonitoring(process.env.EXPO_PUBLIC_SENTRY_DSN),
   openStorage: () => openEncryptedStorage(expoSecretStore),
+  smsComposer: expoSmsComposer,
+  shareText: (message) => Share.share({ message }),
   notifications: createExpoNotificationScheduler(),
   fileSharer: createExpoFileSharer(),
   DatePicker: NativeDatePicker,

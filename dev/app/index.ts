@@ -11,8 +11,10 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNotifications } from './browserNotifications';
 import { browserSecretStore } from './browserSecretStore';
+import { browserSmsComposer } from './browserSmsComposer';
 import { browserTemporaryFiles } from './browserTemporaryFiles';
 import { consoleMonitoring } from './consoleMonitoring';
+import { showSystemDialog } from './showSystemDialog';
 
 declare global {
   interface Window {
@@ -26,6 +28,8 @@ const services: AppServices = {
   apiUrl: window.API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
   monitoring: consoleMonitoring,
   openStorage: () => openEncryptedStorage(browserSecretStore),
+  smsComposer: browserSmsComposer,
+  shareText: (text) => showSystemDialog('Поділитися', text, { closed: 'Закрити' }),
   notifications: browserNotifications,
   fileSharer: browserFileSharer,
   DatePicker: BrowserDatePicker,

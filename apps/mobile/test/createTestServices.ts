@@ -1,5 +1,6 @@
 import type { AppServices } from '../src/runtime/services';
 import { createTestBilling, createTestMicrophone } from './createTestDevices';
+import { createTestLocation } from './createTestLocation';
 
 type RouteHandler = (request: Request) => Response | Promise<Response>;
 
@@ -54,6 +55,10 @@ export function createTestServices(overrides: Partial<AppServices> = {}): TestSe
     microphone: createTestMicrophone(),
     temporaryFiles: { readFile: jest.fn(async () => new Blob(['content'])), deleteFile: jest.fn() },
     openSettings: jest.fn(async () => {}),
+    location: createTestLocation(),
+    smsComposer: { composeMessage: jest.fn(async () => 'sent') },
+    vibrate: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
     ...overrides,
   } as TestServices;
 }

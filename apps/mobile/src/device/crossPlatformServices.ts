@@ -1,7 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Linking } from 'react-native';
 import type { AppServices } from '../runtime/services';
+import { expoLocation } from './expoLocation';
 import { expoMicrophone } from './expoMicrophone';
 import { expoNetworkMonitor } from './network';
 
@@ -13,5 +15,7 @@ export const crossPlatformServices = {
   copyText: (text) => setStringAsync(text),
   openUrl: (url) => Linking.openURL(url),
   network: expoNetworkMonitor,
+  location: expoLocation,
+  vibrate: () => impactAsync(ImpactFeedbackStyle.Heavy),
   microphone: expoMicrophone,
 } satisfies Partial<AppServices>;

@@ -4,10 +4,12 @@ import { actionScreens } from '../features/actions/routes';
 import { authScreens } from '../features/auth/routes';
 import { categoryScreens } from '../features/categories/routes';
 import { chatScreens } from '../features/chat/routes';
+import { guideScreens } from '../features/guides/routes';
 import { hotlineScreens } from '../features/hotlines/routes';
 import { paywallScreens } from '../features/paywall/routes';
 import { profileScreens } from '../features/profile/routes';
 import { provisionScreens } from '../features/provisions/routes';
+import { sosScreens } from '../features/sos/routes';
 import { useIsSignedIn, useIsSignedOut } from '../runtime/hooks';
 import { ScreenFrame } from '../shell/ScreenFrame';
 import { Tabs } from './Tabs';
@@ -45,8 +47,10 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         ...aboutScreens,
         ...actionScreens,
+        ...guideScreens,
         ...hotlineScreens,
         ...provisionScreens,
+        ...sosScreens,
       },
     },
   },

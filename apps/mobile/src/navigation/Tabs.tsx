@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { conversationsTab } from '../features/conversations/routes';
+import { guidesTab } from '../features/guides/routes';
 import { homeTab } from '../features/home/routes';
 import { profileTab } from '../features/profile/routes';
 import { ScreenFrame } from '../shell/ScreenFrame';
@@ -17,6 +18,7 @@ export const Tabs = createBottomTabNavigator({
   ),
   screens: {
     Home: homeTab,
+    Guides: guidesTab,
     Conversations: conversationsTab,
     Profile: profileTab,
   },

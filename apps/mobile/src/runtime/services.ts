@@ -4,9 +4,11 @@ import type { Billing } from '../device/billing';
 import type { KeyValueStorage } from '../device/encryptedStorage';
 import type { Microphone } from '../device/microphone';
 import type { FileSharer } from '../device/fileSharer';
+import type { LocationProvider } from '../device/location';
 import type { Monitoring } from '../device/monitoring';
 import type { NetworkMonitor } from '../device/network';
 import type { NotificationScheduler } from '../device/notifications';
+import type { SmsComposer } from '../device/smsComposer';
 import type { TemporaryFiles } from '../device/temporaryFiles';
 
 /** Every external dependency of the app. An entry point passes them to `<App services>`. */
@@ -21,6 +23,11 @@ export interface AppServices {
   openStorage: () => Promise<KeyValueStorage>;
   network: NetworkMonitor;
   monitoring: Monitoring;
+  location: LocationProvider;
+  smsComposer: SmsComposer;
+  vibrate: () => Promise<void>;
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<unknown>;
   notifications: NotificationScheduler;
   fileSharer: FileSharer;
   DatePicker: ComponentType<DatePickerProps>;

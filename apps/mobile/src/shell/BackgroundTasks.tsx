@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OutboxStore } from '../features/chat/OutboxStore';
 import { HistoryStore } from '../features/conversations/HistoryStore';
+import { useGuideChanges } from '../features/guides/useGuideChanges';
 import { usePurchaseRecovery } from '../features/paywall/usePurchaseRecovery';
 import { ProfileStore } from '../features/profile/ProfileStore';
 import { useMonitoredUser } from '../features/profile/useMonitoredUser';
@@ -23,6 +24,7 @@ function AccountTasks(): null {
 /** Work that runs while the app is open, whichever screen is shown. */
 export function BackgroundTasks(): ReactElement | null {
   const { api } = useRuntime();
+  useGuideChanges();
   useInterval(() => api.checkConnection(), CONNECTION_CHECK_INTERVAL_MS, !useIsOnline());
   useReminderNotifications();
   return useIsSignedIn() ? <AccountTasks /> : null;

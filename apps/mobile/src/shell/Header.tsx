@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SosButton } from '../features/sos/SosButton';
 import { Row, SPACING, Text } from '../ui';
 import { BackButton } from './BackButton';
 
@@ -18,6 +19,7 @@ export function Header({ title, isRoot }: { title: string; isRoot: boolean }): R
       >
         {title}
       </Text>
+      <SosButton />
     </Row>
   );
 }

@@ -1,9 +1,11 @@
+import { findGuides } from '@legal-rights/content/guides';
 import type { Conversation } from '@legal-rights/contracts/conversations';
 import type { Message } from '@legal-rights/contracts/messages';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, FolderCard, SPACING, Text } from '../../ui';
+import { GuideRows } from '../guides/GuideRows';
 import { HotlineRow } from '../hotlines/HotlineRow';
 import { CitationChips } from '../provisions/CitationChips';
 import { AnswerActions } from './AnswerActions';
@@ -46,6 +48,7 @@ export function AnswerCard({ answer }: Props): ReactElement {
         <CorrectionBanner correction={answer.correction} />
         {disclaimer !== undefined && <Text variant="secondary">{disclaimer}</Text>}
       </Column>
+      <GuideRows isLabelled guides={findGuides(answer.guideIds)} />
       {(immediateSteps.length > 0 || outcome === 'not_covered') && <HotlineRow hotlineId="legal_aid" />}
       <AnswerActions answer={answer} />
     </FolderCard>

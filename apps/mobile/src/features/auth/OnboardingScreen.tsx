@@ -17,7 +17,9 @@ import {
 } from '../../ui';
 import { AboutSection } from '../about/AboutSection';
 import { ActionLinkRows } from '../actions/ActionLinkRows';
+import { GuideShortcuts } from '../guides/GuideShortcuts';
 import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
+import { SosSetupRow } from '../sos/SosSetupRow';
 import { signOut } from './session';
 
 export const OnboardingScreen = observer(function OnboardingScreen(): ReactElement {
@@ -50,7 +52,9 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactEleme
       </FolderCard>
       <Section title={t`Терміново, без входу`}>
         <Sheet>
+          <GuideShortcuts />
           <HotlinesLinkRow />
+          <SosSetupRow />
           <ActionLinkRows />
         </Sheet>
       </Section>

@@ -16,6 +16,7 @@ import { useInterval } from '../../runtime/useInterval';
 import { useScreenRefresh } from '../../runtime/useRefresh';
 import { EmptyState, LoadingState, Screen } from '../../ui';
 import { ConversationListStore } from '../conversations/ConversationListStore';
+import { OfflineSuggestions } from '../guides/OfflineSuggestions';
 import { ProfileStore } from '../profile/ProfileStore';
 import type { ChatParams } from './chatParams';
 import { Composer } from './Composer';
@@ -77,8 +78,14 @@ export const ChatScreen = observer(function ChatScreen({
   return (
     <Screen
       isScrollable={exchanges.length === 0}
-      footer={<Composer chat={chat} onSent={(questionId) => navigation.setParams({ questionId })} />}
+      footer={
+        <>
+          {exchanges.length > 0 && <OfflineSuggestions isCompact chat={chat} />}
+          <Composer chat={chat} onSent={(questionId) => navigation.setParams({ questionId })} />
+        </>
+      }
     >
+      {exchanges.length === 0 && <OfflineSuggestions chat={chat} />}
       {exchanges.length === 0 ? (
         <EmptyState
           icon="chat-question-outline"

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { ApiFailure } from '../../api/apiResult';
 import { getErrorMessage, getFailureMessage } from '../../api/errorMessages';
 import { useIsOnline, useShowNotice, useStore } from '../../runtime/hooks';
-import { Button, Column, FolderCard, SPACING, Text } from '../../ui';
+import { Button, Column, Divider, FolderCard, SPACING, Text } from '../../ui';
 import { ConversationListStore } from '../conversations/ConversationListStore';
-import { HotlineRow } from '../hotlines/HotlineRow';
+import { GuideSuggestions } from '../guides/GuideSuggestions';
 import { useOpenPaywall } from '../paywall/useOpenPaywall';
 import { getDraftKey } from './chatParams';
 import { OutboxStore, type OutgoingQuestion } from './OutboxStore';
@@ -20,7 +20,7 @@ interface FailureCardProps {
   onEdit?: () => void;
 }
 
-function FailureCard({ message, onRetry, onEdit }: FailureCardProps): ReactElement {
+function FailureCard({ message, questionText, onRetry, onEdit }: FailureCardProps): ReactElement {
   return (
     <FolderCard tone="danger" label={t`Без відповіді`} isPadded={false}>
       <Column gap="md" style={styles.content}>
@@ -28,7 +28,8 @@ function FailureCard({ message, onRetry, onEdit }: FailureCardProps): ReactEleme
         <Button icon="refresh" label={t`Повторити`} isDisabled={!useIsOnline()} onPress={onRetry} />
         {onEdit && <Button variant="text" label={t`Змінити запитання`} onPress={onEdit} />}
       </Column>
-      <HotlineRow hotlineId="legal_aid" />
+      <Divider />
+      <GuideSuggestions question={questionText} />
     </FolderCard>
   );
 }

@@ -2,11 +2,11 @@ import { HOTLINES, type HotlineId } from '@legal-rights/content/hotlines';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOpenUrl } from '../../runtime/hooks';
 import { Icon, SheetRow, Text } from '../../ui';
+import { useCallPhone } from './useCallPhone';
 
 export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElement {
-  const openUrl = useOpenUrl();
+  const callPhone = useCallPhone();
   const { title, description, phone } = HOTLINES[hotlineId];
   return (
     <SheetRow
@@ -18,9 +18,7 @@ export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElemen
         </Text>
       }
       trailing={<Icon name="phone-outline" />}
-      onPress={() =>
-        openUrl(`tel:${phone.replaceAll(' ', '')}`, t`Не вдалося почати дзвінок. Наберіть ${phone} вручну.`)
-      }
+      onPress={() => callPhone(phone)}
     />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from '../../runtime/hooks';
 import { useScreenRefresh } from '../../runtime/useRefresh';
-import { Screen } from '../../ui';
+import { Screen, Sheet } from '../../ui';
 import { AboutSection } from '../about/AboutSection';
+import { SosSetupRow } from '../sos/SosSetupRow';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PlanCard } from './PlanCard';
@@ -13,6 +14,9 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <PlanCard />
+      <Sheet>
+        <SosSetupRow />
+      </Sheet>
       <AccountSection />
       <AboutSection />
       <DataSection />

@@ -1,4 +1,6 @@
 import { getActUrl } from '@legal-rights/content/acts';
+import { findGuideSource } from '@legal-rights/content/guides';
+import { createProvisionId } from '@legal-rights/content/sources';
 import type { ProvisionQuery } from '@legal-rights/contracts/legislation';
 import { t } from '@lingui/core/macro';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -7,6 +9,7 @@ import { getErrorCode } from '../../api/apiResult';
 import { RequestFallback } from '../../api/RequestFallback';
 import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { EmptyState, LoadingState, Screen } from '../../ui';
+import { GuideSourceSummary } from '../guides/GuideSourceSummary';
 import { getWordingKey } from './getWordingKey';
 import { OfficialLinkButton } from './OfficialLinkButton';
 import { ProvisionContent } from './ProvisionContent';
@@ -16,10 +19,13 @@ type Params = ProvisionQuery & { paragraphIndexes?: number[] };
 
 function ProvisionLoader({ paragraphIndexes = [], ...query }: Params): ReactElement {
   const { provision, failure, refresh } = useProvision(query);
-  useScreenTitle(provision?.label);
+  const guideSource = findGuideSource(createProvisionId(query.actId, query.article), query.hash ?? '');
+  useScreenTitle((provision ?? guideSource?.citation)?.label);
   if (provision === undefined) return <LoadingState />;
   if (provision)
     return <ProvisionContent provision={provision} citedHash={query.hash} citedIndexes={paragraphIndexes} />;
+  if (guideSource)
+    return <GuideSourceSummary source={guideSource} hasFailed={failure !== undefined} onRetry={refresh} />;
   return (
     <Screen footer={<OfficialLinkButton url={getActUrl(query.actId)} />}>
       {getErrorCode(failure) === 'not_found' ? (
