@@ -27,7 +27,7 @@ function findUsedPassages(draft: Draft, evidence: Evidence): Passage[] {
   );
 }
 
-function createCitations(passages: readonly Passage[]): Citation[] {
+export function createCitations(passages: readonly Passage[]): Citation[] {
   return [...Map.groupBy(passages, ({ provision }) => provision.id).values()].map((group) => {
     const { actTitle, actId, article, citationLabel, editionDate, url, hash } = group[0]!.provision;
     const paragraphIndexes = [...new Set(group.flatMap((passage) => passage.paragraphIndexes))].sort(

@@ -19,7 +19,7 @@ const PERIOD_LABELS = {
 const dateFormat = new Intl.DateTimeFormat('uk', { dateStyle: 'long', timeZone: 'Europe/Kyiv' });
 
 /** `passages` belong to one provision. A gap in its text is marked, so that a partial list does not look complete. */
-function formatProvision(passages: readonly Passage[]): string {
+export function formatProvision(passages: readonly Passage[]): string {
   const { id, citationLabel, title, paragraphs } = passages[0]!.provision;
   const indexes = new Set(passages.flatMap(({ paragraphIndexes }) => paragraphIndexes));
   const lines = paragraphs.flatMap(({ text }, index) => {
@@ -46,7 +46,10 @@ function formatSection(tagName: string, text: string): string {
 }
 
 /** Corrections come last, so that a regeneration reuses the server's cache of the first prompt. */
-export async function buildPrompt({ evidence, violations }: DraftRequest, now: Date): Promise<string> {
+export async function buildPrompt(
+  { evidence, violations }: Pick<DraftRequest, 'evidence' | 'violations'>,
+  now: Date,
+): Promise<string> {
   const { index, request, question, passages, falseReferences } = evidence;
   const provisions = [...Map.groupBy(passages, ({ provision }) => provision.id).values()].map(
     formatProvision,

@@ -37,7 +37,7 @@ export function createOutputSchema({ passages }: Evidence): Record<string, unkno
 }
 
 /** Leaves one line of plain text, which cannot imitate a heading, a list or a quotation of the law. */
-function removeMarkup(text: string): string {
+export function removeMarkup(text: string): string {
   return text
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[*#]/g, '')
