@@ -32,19 +32,16 @@ export function DeadlineResult({
         >
           {formatDaysLeft(lastDate, today)}
         </Text>
-        <Text variant="secondary">{t`Включно, за київським часом`}</Text>
+        <Text variant="secondary">{t`За київським часом`}</Text>
       </Column>
+      <SaveReminderButton
+        title={deadline.title}
+        dueDate={lastDate}
+        calculation={{ deadlineId: deadline.id, startDate }}
+        variant="primary"
+      />
       {notes !== '' && <Banner tone="caution" icon="information-outline" message={notes} />}
-      {lastDate < today ? (
-        <RuleText title={t`Що робити тепер`} rule={deadline.afterExpiry} />
-      ) : (
-        <SaveReminderButton
-          title={deadline.title}
-          dueDate={lastDate}
-          calculation={{ deadlineId: deadline.id, startDate }}
-          variant="primary"
-        />
-      )}
+      {lastDate < today && <RuleText title={t`Що робити тепер`} rule={deadline.afterExpiry} />}
     </FolderCard>
   );
 }

@@ -5,22 +5,12 @@ import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../runtime/hooks';
-import {
-  Banner,
-  Button,
-  Column,
-  FolderCard,
-  Screen,
-  Sheet,
-  SPACING,
-  Text,
-  type ScrollViewHandle,
-} from '../../ui';
+import { Banner, Button, Column, FolderCard, Screen, SPACING, Text, type ScrollViewHandle } from '../../ui';
 import { useToday } from '../actions/useToday';
 import { ClearButton } from './ClearButton';
 import { DraftFormField } from './DraftFormField';
 import { DraftFormStore } from './DraftFormStore';
-import { FeeText } from './FeeText';
+import { FilingRules } from './FilingRules';
 import { useDraftForm } from './useDraftForm';
 
 export function DraftForm({
@@ -67,11 +57,6 @@ export function DraftForm({
             <ClearButton label={t`Почати з новими даними`} onConfirm={restartForm} />
           </Column>
         )}
-        {draft.feeRates.length > 0 && (
-          <Sheet isPadded>
-            <FeeText draft={draft} />
-          </Sheet>
-        )}
         {draft.sections.map(({ title, fields }) => (
           <FolderCard key={title} label={title}>
             <Column gap="lg">
@@ -88,6 +73,9 @@ export function DraftForm({
             </Column>
           </FolderCard>
         ))}
+        <FolderCard label={t`Як подати`}>
+          <FilingRules draft={draft} />
+        </FolderCard>
         <Text variant="secondary">{t`Чернетка зберігається лише на цьому телефоні. Сервер отримує її, щоб створити файл, і не зберігає.`}</Text>
         <ClearButton label={t`Очистити форму`} onConfirm={clearForm} />
       </View>

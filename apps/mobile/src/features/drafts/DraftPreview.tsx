@@ -5,11 +5,11 @@ import { useServices, useShowNotice } from '../../runtime/hooks';
 import { Banner, Button, FolderCard, Screen, Text } from '../../ui';
 import { ChangedLawBanner } from '../actions/ChangedLawBanner';
 import { collectCitations } from '../actions/collectCitations';
-import { RuleCard, RuleText } from '../actions/RuleCard';
+import { RuleCard } from '../actions/RuleCard';
 import { useToday } from '../actions/useToday';
 import { DeadlineResult } from '../deadlines/DeadlineResult';
 import { DraftPage } from './DraftPage';
-import { FeeText } from './FeeText';
+import { FilingRules } from './FilingRules';
 import { ShareDraftButton } from './ShareDraftButton';
 
 export function DraftPreview({ draft, values }: { draft: Draft; values: DraftValues }): ReactElement {
@@ -48,10 +48,7 @@ export function DraftPreview({ draft, values }: { draft: Draft; values: DraftVal
         <DeadlineResult deadline={filingDeadline.deadline} startDate={filingDeadline.startDate} />
       )}
       <RuleCard label={t`Як подати`} citations={citations}>
-        <RuleText title={t`Куди`} rule={draft.filing.destination} />
-        <RuleText title={t`Коли`} rule={draft.filing.timing} />
-        <RuleText title={t`Що додати`} rule={draft.filing.attachments} />
-        <FeeText draft={draft} />
+        <FilingRules draft={draft} />
       </RuleCard>
     </Screen>
   );

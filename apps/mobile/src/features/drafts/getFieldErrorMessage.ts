@@ -9,7 +9,7 @@ export function getFieldErrorMessage(field: DraftField, errorCode: FieldErrorCod
     field.type === 'choices' ? t`Позначте хоча б один варіант.` : t`Оберіть один варіант.`;
   const messages: Record<FieldErrorCode, string> = {
     ...getDateErrorMessages(),
-    text_empty: field.options ? choiceMessage : t`Заповніть це поле.`,
+    text_empty: field.options ? choiceMessage : [t`Заповніть це поле.`, field.hint].join(' ').trim(),
     text_too_long: t`Скоротіть текст до ${maxLength} символів.`,
     choice_invalid: choiceMessage,
     choices_invalid: choiceMessage,

@@ -6,7 +6,7 @@ import { Text } from '../../ui';
 import { RuleText } from '../actions/RuleCard';
 import { useToday } from '../actions/useToday';
 
-export function FeeText({ draft }: { draft: Draft }): ReactElement {
+function FeeText({ draft }: { draft: Draft }): ReactElement {
   const currentYear = useToday().slice(0, 4);
   const budgetYear = String(SUBSISTENCE_MINIMUM.year);
   return (
@@ -28,5 +28,16 @@ export function FeeText({ draft }: { draft: Draft }): ReactElement {
         >{t`Суми на ${currentYear} рік у застосунку немає: уточніть її в суді перед оплатою.`}</Text>
       )}
     </RuleText>
+  );
+}
+
+export function FilingRules({ draft }: { draft: Draft }): ReactElement {
+  return (
+    <>
+      <RuleText title={t`Куди`} rule={draft.filing.destination} />
+      <RuleText title={t`Коли`} rule={draft.filing.timing} />
+      <RuleText title={t`Що додати`} rule={draft.filing.attachments} />
+      <FeeText draft={draft} />
+    </>
   );
 }
