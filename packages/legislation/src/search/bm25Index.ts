@@ -18,6 +18,10 @@ interface TermCounts {
   lengths: number[];
 }
 
+function getTerms(word: string): string[] {
+  return GRAM_LENGTHS.flatMap((gramLength) => getCharacterGrams(word, gramLength));
+}
+
 async function countTerms(texts: readonly string[]): Promise<TermCounts> {
   const counts: TermCounts = { termIds: new Map(), documents: [], lengths: [] };
   const termIdsByWord = new Map<string, number[]>();
@@ -36,7 +40,7 @@ async function countTerms(texts: readonly string[]): Promise<TermCounts> {
     for (const word of splitWords(text)) {
       let termIds = termIdsByWord.get(word);
       if (!termIds) {
-        termIds = GRAM_LENGTHS.flatMap((gramLength) => getCharacterGrams(word, gramLength)).map(getTermId);
+        termIds = getTerms(word).map(getTermId);
         termIdsByWord.set(word, termIds);
       }
       length += termIds.length;
@@ -83,7 +87,7 @@ export async function createBm25Index(texts: readonly string[]): Promise<Bm25Ind
   return {
     scoreDocuments(query): Float32Array {
       const scores = new Float32Array(documentCount);
-      for (const term of new Set(splitWords(query).flatMap(getCharacterGrams))) {
+      for (const term of new Set(splitWords(query).flatMap(getTerms))) {
         const termId = termIds.get(term);
         if (termId === undefined) continue;
         const start = offsets[termId]!;
