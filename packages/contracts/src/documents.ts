@@ -1,8 +1,6 @@
 import { array, number, object, string, type InferType } from 'yup';
 import { ERROR_CODES } from './errors.ts';
-import { createOptionalTextSchema } from './fields.ts';
 import { citationSchema } from './legislation.ts';
-import { MAX_QUESTION_LENGTH } from './questions.ts';
 
 export const MAX_PAGE_COUNT = 5;
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
@@ -25,9 +23,6 @@ export const ANALYSIS_STATUSES = ['uploading', 'analysing', 'done', 'failed'] as
 
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
-/** The `question` field of `POST /documents`. */
-export const documentQuestionSchema = createOptionalTextSchema(MAX_QUESTION_LENGTH);
-
 /** Response of `POST /documents`. */
 export const documentUploadResponseSchema = object({
   documentId: string().required(),
@@ -44,7 +39,9 @@ export const documentFactsSchema = object({
   documentNumber: string(),
   /** The date of issue, which can precede the date on which the person received the document. */
   documentDate: dateSchema,
-  /** The authority that issued the document, as printed. */
+  /** The date on which a summons requires the person to appear. */
+  appearanceDate: dateSchema,
+  /** The authority that issued the document, in the nominative case. */
   issuer: string(),
   /** Article of the Code of Administrative Offences, such as `ч. 1 ст. 122`. */
   offenceArticle: string(),
@@ -94,6 +91,7 @@ export const documentAnalysisSchema = object({
   /** Sources of every section except `riskyClauses`. */
   citations: array(citationSchema).required(),
   facts: documentFactsSchema.required(),
+  disclaimer: string().required(),
 });
 
 export type DocumentAnalysis = InferType<typeof documentAnalysisSchema>;
@@ -111,3 +109,16 @@ export const documentResponseSchema = documentUploadResponseSchema.shape({
 });
 
 export type DocumentResponse = InferType<typeof documentResponseSchema>;
+
+/** Query of `GET /documents/:id/page`. */
+export const documentPageQuerySchema = object({
+  pageNumber: number().integer().min(1).max(MAX_PAGE_COUNT).required(),
+});
+
+/** A data URL keeps the image out of the device's HTTP and image caches. */
+export const documentPageSchema = object({
+  dataUrl: string().required(),
+  pageCount: number().integer().required(),
+});
+
+export type DocumentPage = InferType<typeof documentPageSchema>;

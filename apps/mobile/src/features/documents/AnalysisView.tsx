@@ -1,0 +1,94 @@
+import type { Conversation } from '@legal-rights/contracts/conversations';
+import type { DocumentAnalysis } from '@legal-rights/contracts/documents';
+import type { Message } from '@legal-rights/contracts/messages';
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, FolderCard, ListItem, SPACING, Text } from '../../ui';
+import { MatchingActions } from '../actions/MatchingActions';
+import { AnswerActions } from '../answers/AnswerActions';
+import { AnswerBlock } from '../answers/AnswerBlock';
+import { CorrectionBanner } from '../answers/CorrectionBanner';
+import { parseAnswer } from '../answers/parseAnswer';
+import { HotlineRow } from '../hotlines/HotlineRow';
+import { FindLawyerRow } from '../lawyers/FindLawyerRow';
+import { CitationChips } from '../provisions/CitationChips';
+import { DeadlinesCard } from './DeadlinesCard';
+import { RiskyClausesCard } from './RiskyClausesCard';
+import { SummaryCard } from './SummaryCard';
+
+interface Props {
+  answer: Message;
+  analysis: DocumentAnalysis;
+  conversation: Conversation | undefined;
+}
+
+function QuestionAnswerCard({ questionAnswer, disclaimer }: DocumentAnalysis): ReactElement | null {
+  if (!questionAnswer) return null;
+  const { blocks } = parseAnswer({
+    text: `${questionAnswer}\n\n${disclaimer}`,
+    immediateSteps: [],
+    citations: [],
+  });
+  return (
+    <FolderCard label={t`Відповідь`}>
+      {blocks.map((lines, index) => (
+        <AnswerBlock key={index} lines={lines} />
+      ))}
+    </FolderCard>
+  );
+}
+
+function ListCard({
+  label,
+  items,
+  note,
+}: {
+  label: string;
+  items: string[];
+  note?: string;
+}): ReactElement | null {
+  if (items.length === 0) return null;
+  return (
+    <FolderCard label={label}>
+      {items.map((item, index) => (
+        <ListItem key={index}>{item}</ListItem>
+      ))}
+      {note !== undefined && <Text variant="secondary">{note}</Text>}
+    </FolderCard>
+  );
+}
+
+/** The first answer of a `document` conversation. */
+export function AnalysisView({ answer, analysis, conversation }: Props): ReactElement {
+  return (
+    <Column gap="lg">
+      <CorrectionBanner correction={answer.correction} />
+      <SummaryCard analysis={analysis} documentId={conversation?.documentId} />
+      <QuestionAnswerCard {...analysis} />
+      <FolderCard label={t`Чи підписувати?`} icon="draw-pen" tone="caution">
+        <Text selectable>{analysis.signingCaution}</Text>
+      </FolderCard>
+      <RiskyClausesCard clauses={analysis.riskyClauses} />
+      <DeadlinesCard analysis={analysis} />
+      <MatchingActions document={analysis} />
+      <ListCard label={t`Обов’язки та права`} items={analysis.obligations} />
+      <ListCard
+        label={t`Чого не знайдено`}
+        items={analysis.missingDetails}
+        note={t`Закон передбачає ці відомості. Перевірте, чи є вони на сторінках, яких ви не надіслали.`}
+      />
+      <FolderCard label={t`Джерела`} isPadded={false}>
+        <Column gap="sm" style={styles.sources}>
+          <CitationChips citations={analysis.citations} />
+          <Text variant="secondary">{analysis.disclaimer}</Text>
+        </Column>
+        <HotlineRow hotlineId="legal_aid" />
+        <FindLawyerRow category={conversation?.category} />
+        <AnswerActions answer={answer} />
+      </FolderCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ sources: { padding: SPACING.lg } });

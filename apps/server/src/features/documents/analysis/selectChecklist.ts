@@ -1,0 +1,41 @@
+import { CHECKLISTS, type Checklist } from '@legal-rights/content/checklists';
+import { CLAUSE_NUMBER } from '../reading/assembleDocument.ts';
+import { createPassage, matchesPattern } from './matchesPattern.ts';
+import type { ParsedDocument } from './parseDocument.ts';
+
+const HEADER_PARAGRAPH_COUNT = 15;
+const HEADING_LENGTH = 70;
+/** Shares of a checklist's keyword patterns that the document must match. */
+const MIN_SHARE_WITH_HEADING = 0.4;
+const MIN_SHARE_WITHOUT_HEADING = 0.65;
+
+/**
+ * The first heading that names a type decides, if the text has that type's vocabulary. So a judgment about a
+ * loan is not taken for a loan agreement. Vocabulary alone decides when the heading was not photographed.
+ */
+export function selectChecklist(document: ParsedDocument): Checklist {
+  const candidates = Object.values(CHECKLISTS)
+    .filter((checklist) => checklist !== CHECKLISTS.other)
+    .map((checklist) => ({
+      checklist,
+      share:
+        checklist.keywordPatterns.filter((pattern) => matchesPattern(document, pattern)).length /
+        checklist.keywordPatterns.length,
+    }))
+    .sort((first, second) => second.share - first.share);
+
+  for (const { text } of document.clauses.slice(0, HEADER_PARAGRAPH_COUNT)) {
+    if (CLAUSE_NUMBER.test(text)) continue;
+    // Official headings are often letter-spaced: «У Х В А Л А».
+    const heading = createPassage(
+      text.slice(0, HEADING_LENGTH).replace(/(?<=(?:^| )\p{Lu}) (?=\p{Lu}(?: |$))/gu, ''),
+    );
+    const match = candidates.find(
+      ({ checklist, share }) =>
+        share >= MIN_SHARE_WITH_HEADING && matchesPattern(heading, checklist.headingPattern),
+    );
+    if (match) return match.checklist;
+    if (matchesPattern(heading, CHECKLISTS.other.headingPattern)) return CHECKLISTS.other;
+  }
+  return candidates.find(({ share }) => share >= MIN_SHARE_WITHOUT_HEADING)?.checklist ?? CHECKLISTS.other;
+}
