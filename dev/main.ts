@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { runMain } from '../apps/server/src/process.ts';
 import { startDevServer } from './server/startDevServer.ts';
+import { watchBackOffice } from './watchBackOffice.ts';
 
 await runMain(async () => {
   const { context, port } = await startDevServer();
@@ -20,4 +21,6 @@ await runMain(async () => {
     process.exit(1);
   });
   console.log(`App: http://localhost:${appPort}`);
+  // Started after Metro, which must not inherit the NODE_ENV that Vite sets.
+  await watchBackOffice({ context, port });
 });

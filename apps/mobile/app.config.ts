@@ -75,6 +75,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0E1717' },
       },
     ],
+    ['./plugins/withLawyerLinks', { apiUrl: process.env.EXPO_PUBLIC_API_URL }],
     'expo-iap',
     '@react-native-community/datetimepicker',
   ],

@@ -5,6 +5,7 @@ import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { handleProcessEvents } from '../../apps/server/src/process.ts';
 import { startServer, type RunningServer } from '../../apps/server/src/startServer.ts';
 import { systemClock } from '../../apps/server/src/systemClock.ts';
+import { seedFeature } from '../seed/seedFeature.ts';
 import { createDevAnswerEngine } from './answers/createDevAnswerEngine.ts';
 import { corsFeature } from './corsFeature.ts';
 import { createDevStoreVerifiers } from './createDevStoreVerifiers.ts';
@@ -18,7 +19,7 @@ export async function startDevServer(): Promise<RunningServer> {
   const server = await startServer({
     environment: { ...DEV_ENVIRONMENT, ...readEnvironment(), HOST: DEV_ENVIRONMENT.HOST },
     clock: systemClock,
-    features: [corsFeature, ...FEATURES],
+    features: [corsFeature, ...FEATURES, seedFeature],
     prepareDatabase,
     async createAdapters(context) {
       const legislation = await openLegislation(context);

@@ -7,7 +7,11 @@ beforeAll(() => {
   const output = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    { cwd: join(__dirname, '..'), encoding: 'utf8' },
+    {
+      cwd: join(__dirname, '..'),
+      encoding: 'utf8',
+      env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+    },
   );
   modResults = JSON.parse(output.trim().split('\n').at(-1))._internal.modResults;
 });
@@ -49,6 +53,29 @@ it('excludes stored data from backups on both platforms', () => {
     'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
   });
   expect(modResults.ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+});
+
+it('claims share links and declares the messenger schemes on both platforms', () => {
+  const { application, queries } = modResults.android.manifest.manifest;
+  expect(application[0].activity[0]['intent-filter']).toContainEqual(
+    expect.objectContaining({
+      $: expect.objectContaining({ 'android:autoVerify': 'true' }),
+      data: [
+        {
+          $: {
+            'android:scheme': 'https',
+            'android:host': 'api.example.com',
+            'android:pathPrefix': '/lawyer/',
+          },
+        },
+      ],
+    }),
+  );
+  expect(JSON.stringify(queries)).toMatch(/"android:scheme":"tg".*"android:scheme":"whatsapp"/);
+  expect(modResults.ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:api.example.com',
+  ]);
+  expect(modResults.ios.infoPlist.LSApplicationQueriesSchemes).toEqual(['tg', 'whatsapp']);
 });
 
 it('registers the moiprava scheme on both platforms', () => {

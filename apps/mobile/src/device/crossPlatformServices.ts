@@ -13,6 +13,7 @@ export const crossPlatformServices = {
   getCurrentTime: () => new Date(),
   createUuid: randomUUID,
   copyText: (text) => setStringAsync(text),
+  canOpenUrl: (url) => Linking.canOpenURL(url),
   openUrl: (url) => Linking.openURL(url),
   network: expoNetworkMonitor,
   location: expoLocation,

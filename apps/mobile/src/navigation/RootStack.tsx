@@ -6,6 +6,7 @@ import { categoryScreens } from '../features/categories/routes';
 import { chatScreens } from '../features/chat/routes';
 import { guideScreens } from '../features/guides/routes';
 import { hotlineScreens } from '../features/hotlines/routes';
+import { lawyerScreens } from '../features/lawyers/routes';
 import { paywallScreens } from '../features/paywall/routes';
 import { profileScreens } from '../features/profile/routes';
 import { provisionScreens } from '../features/provisions/routes';
@@ -49,6 +50,7 @@ export const RootStack = createNativeStackNavigator({
         ...actionScreens,
         ...guideScreens,
         ...hotlineScreens,
+        ...lawyerScreens,
         ...provisionScreens,
         ...sosScreens,
       },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { conversationsTab } from '../features/conversations/routes';
 import { guidesTab } from '../features/guides/routes';
 import { homeTab } from '../features/home/routes';
+import { lawyersTab } from '../features/lawyers/routes';
 import { profileTab } from '../features/profile/routes';
 import { ScreenFrame } from '../shell/ScreenFrame';
 import { SPACING, TYPOGRAPHY, useColors } from '../ui';
@@ -20,6 +21,7 @@ export const Tabs = createBottomTabNavigator({
     Home: homeTab,
     Guides: guidesTab,
     Conversations: conversationsTab,
+    Lawyers: lawyersTab,
     Profile: profileTab,
   },
 }).with(function TabNavigator({ Navigator }): ReactElement {

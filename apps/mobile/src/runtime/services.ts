@@ -18,6 +18,8 @@ export interface AppServices {
   getCurrentTime: () => Date;
   createUuid: () => string;
   copyText: (text: string) => Promise<unknown>;
+  /** False for a scheme that the app's manifests do not declare. */
+  canOpenUrl: (url: string) => Promise<boolean>;
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<unknown>;
   openStorage: () => Promise<KeyValueStorage>;

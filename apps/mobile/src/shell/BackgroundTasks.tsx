@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OutboxStore } from '../features/chat/OutboxStore';
 import { HistoryStore } from '../features/conversations/HistoryStore';
+import { LawyerStore } from '../features/lawyers/LawyerStore';
 import { useGuideChanges } from '../features/guides/useGuideChanges';
 import { usePurchaseRecovery } from '../features/paywall/usePurchaseRecovery';
 import { ProfileStore } from '../features/profile/ProfileStore';
@@ -18,6 +19,7 @@ function AccountTasks(): null {
   useRefresh(useStore(ProfileStore).refresh);
   useRefresh(useStore(OutboxStore).resumeQuestions);
   useRefresh(useStore(HistoryStore).synchronizeHistory);
+  useRefresh(useStore(LawyerStore).prefetchLawyers);
   return null;
 }
 

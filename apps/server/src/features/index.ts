@@ -1,9 +1,13 @@
 import type { Feature } from '../feature.ts';
 import { authFeature } from './auth/feature.ts';
+import { backOfficeFeature } from './backOffice/feature.ts';
 import { conversationsFeature } from './conversations/feature.ts';
 import { draftsFeature } from './drafts/feature.ts';
+import { lawyersFeature } from './lawyers/feature.ts';
 import { legislationFeature } from './legislation/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
+import { operatorsFeature } from './operators/feature.ts';
+import { pagesFeature } from './pages/feature.ts';
 import { profileFeature } from './profile/feature.ts';
 import { questionsFeature } from './questions/feature.ts';
 import { subscriptionsFeature } from './subscriptions/feature.ts';
@@ -18,5 +22,9 @@ export const FEATURES: Feature[] = [
   subscriptionsFeature,
   transcriptionFeature,
   legislationFeature,
+  lawyersFeature,
+  operatorsFeature,
+  backOfficeFeature,
+  pagesFeature,
   draftsFeature,
 ];

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Column, FolderCard, SPACING, Text } from '../../ui';
 import { GuideRows } from '../guides/GuideRows';
 import { HotlineRow } from '../hotlines/HotlineRow';
+import { FindLawyerRow } from '../lawyers/FindLawyerRow';
 import { CitationChips } from '../provisions/CitationChips';
 import { AnswerActions } from './AnswerActions';
 import { AnswerBlock } from './AnswerBlock';
@@ -25,7 +26,7 @@ function AnswerStatus({ answer }: Pick<Props, 'answer'>): ReactElement | null {
   return answer.outcome === 'answered' ? null : <Text variant="mono">{t`Не зараховано`}</Text>;
 }
 
-export function AnswerCard({ answer }: Props): ReactElement {
+export function AnswerCard({ answer, conversation }: Props): ReactElement {
   const {
     blocks: [firstBlock = [], ...otherBlocks],
     disclaimer,
@@ -50,6 +51,7 @@ export function AnswerCard({ answer }: Props): ReactElement {
       </Column>
       <GuideRows isLabelled guides={findGuides(answer.guideIds)} />
       {(immediateSteps.length > 0 || outcome === 'not_covered') && <HotlineRow hotlineId="legal_aid" />}
+      <FindLawyerRow category={conversation?.category} />
       <AnswerActions answer={answer} />
     </FolderCard>
   );

@@ -5,23 +5,17 @@ import {
   tokenResponseSchema,
   verifyRequestSchema,
 } from '@legal-rights/contracts/auth';
-import { secondsInHour } from 'date-fns/constants';
 import { parseConfiguration } from '../../configuration/parseConfiguration.ts';
 import type { Feature } from '../../feature.ts';
 import { publicAccess } from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { getClientAddress } from '../../http/getClientAddress.ts';
-import { consumeRateLimit, deleteExpiredRateLimits, type RateLimit } from '../../security/rateLimits.ts';
+import { deleteExpiredRateLimits } from '../../security/rateLimits.ts';
 import { authConfigurationSchema } from './configuration.ts';
 import { requestSignInCode } from './requestSignInCode.ts';
 import { createSession, deleteExpiredSessions, deleteSession, refreshSession } from './sessions.ts';
-import { deleteExpiredCodes, redeemCode } from './verificationCodes.ts';
-
-const VERIFICATION_LIMIT: RateLimit = {
-  name: 'verifications_per_address',
-  points: 100,
-  durationSeconds: secondsInHour,
-};
+import { deleteExpiredCodes } from './verificationCodes.ts';
+import { verifySignInCode } from './verifySignInCode.ts';
 
 export const authFeature: Feature = {
   name: 'Sign-in',
@@ -57,10 +51,9 @@ export const authFeature: Feature = {
         access: publicAccess,
         body: verifyRequestSchema,
         response: tokenResponseSchema,
-        async handleRequest({ body: { phone, code }, http }) {
-          await consumeRateLimit(context, VERIFICATION_LIMIT, getClientAddress(context, http));
-          await redeemCode(context, { subject: phone, target: phone, code });
-          return createSession(context, phone);
+        async handleRequest({ body, http }) {
+          await verifySignInCode(context, body, getClientAddress(context, http));
+          return createSession(context, body.phone);
         },
       }),
       defineRoute({
