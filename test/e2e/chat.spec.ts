@@ -125,10 +125,17 @@ test('an answer can be copied, rated and reported, and shows a correction', asyn
     .toBe(`${text}\n\nВиправлення: Правильна сума інша.`);
 });
 
-test('a long conversation opens at its last answer and loads older pages', async ({ page, proUser }) => {
+test('a long conversation opens at its last answer and loads older pages', async ({
+  page,
+  server,
+  proUser,
+}) => {
   const { conversationId } = await postQuestion(proUser, 'Довга розмова');
-  for (let number = 1; number <= 55; number++)
+  for (let number = 1; number <= 54; number++)
     await postQuestion(proUser, `Уточнення ${number}.`, { conversationId });
+  // This answer is taller than the screen.
+  server.answerEngine.answer = SAMPLE_ANSWER;
+  await postQuestion(proUser, 'Уточнення 55.', { conversationId });
   await page.goto(`/chat/${conversationId}`);
   await expect(getText(page, 'Уточнення 55.')).toBeInViewport();
   expect(await getText(page, 'Це тестова відповідь').count()).toBeLessThan(15);

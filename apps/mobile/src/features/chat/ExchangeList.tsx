@@ -22,7 +22,7 @@ export const ExchangeList = observer(function ExchangeList({
   const listRef = useRef<LegendListRef>(null);
   const lastIndex = exchanges.length - 1;
   const lastState = [exchanges[lastIndex]?.key, exchanges[lastIndex]?.answer?.status].join();
-  const [initial] = useState({ lastIndex, lastState });
+  const [initial] = useState({ scrollIndex: { index: lastIndex, viewPosition: 0 }, lastState });
 
   // An answer is read from its first sentence, so the list scrolls to the start of the exchange, not its end.
   const scrollToLastExchange = useEffectEvent(
@@ -41,7 +41,7 @@ export const ExchangeList = observer(function ExchangeList({
       renderItem={({ item }) => <ExchangeView exchange={item} conversation={conversation} />}
       estimatedItemSize={520}
       recycleItems={false}
-      initialScrollIndex={initial.lastIndex}
+      initialScrollIndex={initial.scrollIndex}
       maintainVisibleContentPosition
       onStartReached={() => void thread?.loadOlder()}
       ListHeaderComponent={
