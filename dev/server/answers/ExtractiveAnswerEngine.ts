@@ -50,7 +50,7 @@ async function renderPassages(passages: readonly Passage[], { index, question }:
   const [lead, ...others] = passages;
   if (!lead) return '';
   const leadQuote = await quotePassage(lead, question);
-  const relatedRules = formatList('Також може стосуватися вас', [
+  const relatedRules = formatList('Також варто знати', [
     ...others.flatMap(({ summary, provision }) =>
       summary ? [`${summary.replace(/\.$/, '')} (${provision.citationLabel}).`] : [],
     ),

@@ -1,4 +1,5 @@
-import { createBm25Index, extractWords } from '@legal-rights/legislation/search';
+import { extractWords } from '@legal-rights/content/text';
+import { createBm25Index } from '@legal-rights/legislation/search';
 import { formatQuote, joinBlocks } from '../../../apps/server/src/features/answers/answerText.ts';
 import type { Evidence } from '../../../apps/server/src/features/answers/evidence.ts';
 

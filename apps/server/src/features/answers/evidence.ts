@@ -4,6 +4,7 @@ import type { LegislationIndex, ProvisionReference, SearchResponse } from '@lega
 import type { AnswerRequest } from './answerEngine.ts';
 import type { Passage } from './passages/passage.ts';
 import { selectPassages } from './passages/selectPassages.ts';
+import { searchLegislation } from './searchLegislation.ts';
 
 export const MAX_CITATION_COUNT = 4;
 
@@ -38,7 +39,15 @@ export function getCitedPassages({ provisionIds }: Draft, { passages }: Evidence
 export async function gatherEvidence(index: LegislationIndex, request: AnswerRequest): Promise<Evidence> {
   const previousQuestions = request.messages.filter(({ role }) => role === 'user').map(({ text }) => text);
   const question = previousQuestions.pop() ?? '';
-  const response = await index.searchProvisions({ question, previousQuestions, category: request.category });
+  const references = index.findReferences(question);
+  // The opening of an analysis says what the document is, which «Чи мушу я туди йти?» leaves out.
+  const documentTopic = request.documentAnalysisText?.split('\n\n', 1) ?? [];
+  const query = {
+    question,
+    previousQuestions: [...documentTopic, ...previousQuestions],
+    category: request.category,
+  };
+  const response = await searchLegislation(index, query, references);
   return {
     ...response,
     index,
@@ -46,8 +55,6 @@ export async function gatherEvidence(index: LegislationIndex, request: AnswerReq
     question,
     previousQuestions,
     passages: await selectPassages(index, response.results, question),
-    falseReferences: index
-      .findReferences(question)
-      .filter(({ status }) => status === 'excluded' || status === 'nonexistent'),
+    falseReferences: references.filter(({ status }) => status === 'excluded' || status === 'nonexistent'),
   };
 }

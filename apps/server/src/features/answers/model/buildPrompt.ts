@@ -10,7 +10,7 @@ import { CORRECTIONS } from './instructions.ts';
 
 /** An answer opens with its substance. The rest is sources and notices. */
 const MAX_PREVIOUS_ANSWER_LENGTH = 800;
-const MAX_DOCUMENT_LENGTH = 20_000;
+const MAX_DOCUMENT_LENGTH = 30_000;
 const MAX_ANALYSIS_LENGTH = 4000;
 const PERIOD_LABELS = {
   wartime: ' (воєнний час, діє зараз)',

@@ -1,5 +1,7 @@
+import { findUrgentGuide } from '@legal-rights/content/guides';
 import type { Outcome } from '@legal-rights/contracts/messages';
 import type { Evidence } from '../evidence.ts';
+import { classifyTopic } from '../topics/classifyTopic.ts';
 import { findUncoveredArea } from './findUncoveredArea.ts';
 
 export interface OutcomePrediction {
@@ -8,9 +10,41 @@ export interface OutcomePrediction {
   isCertain: boolean;
 }
 
+// Calibrated on evaluation/data/tuning-questions.jsonl and tuning-outcomes.jsonl.
+const SCORES = { min: 8, weak: 11, typical: 14, max: 22 };
+const SCORE_WEIGHT = 0.2;
+const OFF_TOPIC_LOGITS = { possible: -0.5, probable: 0.4, certain: 2.5 };
+const UNCOVERED_LOGITS = { possible: -0.5, probable: 1, certain: 3 };
+/** The words alone are a weaker signal, and a follow-up such as «а вночі?» has no topic of its own. */
+const LEXICAL_MARGIN = 1.3;
+const FOLLOW_UP_MARGIN = 1;
+
 export function predictOutcome(evidence: Evidence): OutcomePrediction {
-  if (evidence.request.documentText !== undefined) return { outcome: 'answered', isCertain: false };
-  if (evidence.passages.length === 0) return { outcome: 'not_covered', isCertain: true };
-  if (findUncoveredArea(evidence)) return { outcome: 'not_covered', isCertain: false };
-  return { outcome: 'answered', isCertain: true };
+  const { question, questionVector, previousQuestions, passages, falseReferences, request } = evidence;
+  const score = Math.min(SCORES.max, Math.max(SCORES.min, ...passages.map((passage) => passage.score)));
+  const logits = classifyTopic(question, questionVector);
+  const margin =
+    (questionVector ? 0 : LEXICAL_MARGIN) + (previousQuestions.length > 0 ? FOLLOW_UP_MARGIN : 0);
+  const offTopic = logits.offTopic - margin - SCORE_WEIGHT * (score - SCORES.typical);
+  const uncovered = logits.uncovered - margin;
+  // A question about the user's own document can have any topic.
+  const refuse = (outcome: Outcome, isCertain: boolean): OutcomePrediction => ({
+    outcome,
+    isCertain: isCertain && request.documentText === undefined,
+  });
+
+  if (passages.some(({ origin }) => origin === 'reference')) return { outcome: 'answered', isCertain: true };
+  if (falseReferences.length > 0 && score < SCORES.weak) return refuse('not_covered', passages.length === 0);
+  if (!findUrgentGuide(question)) {
+    if (offTopic > OFF_TOPIC_LOGITS.probable && falseReferences.length === 0)
+      return refuse('off_topic', offTopic > OFF_TOPIC_LOGITS.certain);
+    if (findUncoveredArea(evidence)) return refuse('not_covered', uncovered > UNCOVERED_LOGITS.certain);
+    if (uncovered > UNCOVERED_LOGITS.probable) return refuse('not_covered', false);
+  }
+  if (passages.length === 0) return refuse('not_covered', true);
+  return {
+    outcome: 'answered',
+    isCertain:
+      score >= SCORES.weak && offTopic < OFF_TOPIC_LOGITS.possible && uncovered < UNCOVERED_LOGITS.possible,
+  };
 }

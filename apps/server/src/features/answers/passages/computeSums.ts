@@ -11,8 +11,12 @@ function findHryvniaFigures(text: string): Figure[] {
   return extractFigures(text).filter(({ unit }) => unit === 'hryvnia');
 }
 
+export function isFineDiscount({ summary = '' }: Passage): boolean {
+  return FINE_DISCOUNT.test(summary);
+}
+
 function computeDiscountedFines(passages: readonly Passage[]): string[] {
-  const discounts = passages.filter(({ summary = '' }) => FINE_DISCOUNT.test(summary));
+  const discounts = passages.filter(isFineDiscount);
   return passages.flatMap((passage) => {
     const [fine] = findHryvniaFigures(/штраф.*/.exec(passage.summary ?? '')?.[0] ?? '');
     if (!fine || !discounts.some((discount) => isLinkedTo(passage, discount))) return [];

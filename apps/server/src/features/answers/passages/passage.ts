@@ -14,6 +14,14 @@ export interface Passage {
   origin: SearchResult['origin'];
 }
 
+/** Covers the whole provision when there is no rule, or the provision changed after the rule was annotated. */
+export function createPassage(provision: IndexedProvision, rule?: Rule): Passage {
+  const paragraphIndexes = rule?.paragraphIndexes.length
+    ? rule.paragraphIndexes
+    : [...provision.paragraphs.keys()];
+  return { provision, rule, paragraphIndexes, score: 0, origin: 'link' };
+}
+
 export function getParagraphTexts({
   provision,
   paragraphIndexes,

@@ -1,84 +1,57 @@
-import type {
-  IndexedProvision,
-  LegislationIndex,
-  Rule,
-  SearchResult,
-} from '@legal-rights/legislation/search';
-import { isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
+import type { LegislationIndex, Rule, SearchResult } from '@legal-rights/legislation/search';
+import { createPassage, isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
 
 const MAX_RULES_PER_PROVISION = 3;
-/** A further rule of a provision must score this share of its best rule. */
-const MIN_RULE_SCORE_RATIO = 0.72;
+/** A further rule of a provision must score within this distance of its best rule. */
+const MAX_RULE_SCORE_GAP = 6;
 /** The links of this many passages are followed, and placed after twice as many matches. */
 const LINK_SOURCE_COUNT = 3;
-const MIN_SANCTION_SCORE_RATIO = 0.8;
-const PENALTY_AMOUNT_QUESTION =
-  /(?:який|яка|яке|какой|какое|розмір|размер|сума|сумма) (?:\p{L}+ )?(?:штраф|покаранн|наказани)|^штраф\S* за /iu;
+const MAX_SANCTION_SCORE_GAP = 3;
+const PENALTY_QUESTION =
+  /(?:який|яка|яке|какой|какое|розмір|размер|сума|сумма) (?:\p{L}+ )?(?:штраф|покаранн|наказани)|^штраф\S* за |(?:що|шо|чим|что|чем) (?:\p{L}+ ){0,3}(?:буде|загрожу|грозит|світит)|доведеться (?:за|с)платити/iu;
 const SANCTION_SUMMARY = /штраф.*\d грн|позбавлення\S* волі/;
 
-type Link = Rule['links'][number];
-
-function createRulePassage(
-  provision: IndexedProvision,
-  rule: Rule,
-  score: number,
-  origin: Passage['origin'],
-): Passage {
-  // A rule loses its paragraph indexes when the provision changes.
-  const paragraphIndexes =
-    rule.paragraphIndexes.length > 0 ? rule.paragraphIndexes : [...provision.paragraphs.keys()];
-  return { provision, rule, paragraphIndexes, score, origin };
-}
-
 function splitResult({ provision, rules, paragraphIndexes, score, origin }: SearchResult): Passage[] {
-  const [bestRule, ...otherRules] = rules;
-  const isCovered =
-    paragraphIndexes.length === 0 ||
-    rules.some((rule) => rule.paragraphIndexes.includes(paragraphIndexes[0]!));
-  const isRuleBest = bestRule !== undefined && isCovered;
-  const furtherRules = (isRuleBest ? otherRules : rules).filter(
-    (rule) => origin === 'reference' || rule.score >= score * MIN_RULE_SCORE_RATIO,
+  const isAnnotated = paragraphIndexes.every((index) =>
+    rules.some((rule) => rule.paragraphIndexes.includes(index)),
   );
-  return [
-    isRuleBest
-      ? createRulePassage(provision, bestRule, score, origin)
-      : { provision, paragraphIndexes, score, origin },
-    ...furtherRules.map((rule) => createRulePassage(provision, rule, rule.score, origin)),
-  ].slice(0, MAX_RULES_PER_PROVISION);
+  // A matching guide raises a provision above its rules, and the best rule takes that score.
+  const passages = rules.map((rule, index) => ({
+    ...createPassage(provision, rule),
+    score: isAnnotated && index === 0 ? score : rule.score,
+    origin,
+  }));
+  return [...(isAnnotated ? [] : [{ provision, paragraphIndexes, score, origin }]), ...passages]
+    .filter((passage) => origin === 'reference' || passage.score >= score - MAX_RULE_SCORE_GAP)
+    .slice(0, MAX_RULES_PER_PROVISION);
 }
 
 function resolveLink(
   index: LegislationIndex,
   results: readonly SearchResult[],
   source: Passage,
-  { provisionId, paragraphIndex }: Link,
+  { provisionId, paragraphIndex }: Rule['links'][number],
 ): Passage[] {
   const provision = index.getProvision(provisionId);
   if (provision?.status !== 'in_force') return [];
-  const rankedRules = results.find((result) => result.provision.id === provisionId)?.rules;
-  const rules = (
-    rankedRules ??
-    provision.rules.toSorted((left, right) => Number(right.isCore ?? 0) - Number(left.isCore ?? 0))
-  ).filter(
+  const rankedRules: Rule[] =
+    results.find((result) => result.provision.id === provisionId)?.rules ??
+    provision.rules.toSorted((left, right) => Number(right.isCore ?? 0) - Number(left.isCore ?? 0));
+  const rules = rankedRules.filter(
     ({ paragraphIndexes }) =>
       paragraphIndex === undefined ||
       paragraphIndexes.length === 0 ||
       paragraphIndexes.includes(paragraphIndex),
   );
   const rule =
-    (source.rule?.period === 'peacetime' ? rules.find(({ period }) => period === 'wartime') : undefined) ??
-    rules[0];
-  if (rule) return [createRulePassage(provision, rule, 0, 'link')];
+    rules.find(({ period }) => source.rule?.period === 'peacetime' && period === 'wartime') ?? rules[0];
+  const passage = createPassage(provision, rule);
   return [
-    {
-      provision,
-      paragraphIndexes: paragraphIndex === undefined ? [...provision.paragraphs.keys()] : [paragraphIndex],
-      score: 0,
-      origin: 'link',
-    },
+    rule || paragraphIndex === undefined ? passage : { ...passage, paragraphIndexes: [paragraphIndex] },
   ];
 }
 
+/** Keeps the first position and the best score of a rule that was reached twice. */
 function removeDuplicates(passages: readonly Passage[]): Passage[] {
   const groups = Map.groupBy(
     passages,
@@ -89,12 +62,20 @@ function removeDuplicates(passages: readonly Passage[]): Passage[] {
   );
 }
 
-/** A person who asks for the size of a penalty needs the sanction before the duty that it enforces. */
+/** Provisions that the question names come first, in the order of `results`. */
+function compareMatches(left: Passage, right: Passage): number {
+  const isReferenced = [left, right].map(({ origin }) => origin === 'reference');
+  return isReferenced.includes(true)
+    ? Number(isReferenced[1]) - Number(isReferenced[0])
+    : right.score - left.score;
+}
+
+/** A person who asks about a penalty needs the sanction before the duty that it enforces. */
 function findRequestedSanction(passages: readonly Passage[], question: string): Passage[] {
   const [best] = passages;
-  if (!best || !PENALTY_AMOUNT_QUESTION.test(question)) return [];
+  if (!best || best.origin === 'reference' || !PENALTY_QUESTION.test(question)) return [];
   const isRelevant = (passage: Passage): boolean =>
-    isLinkedTo(best, passage) || passage.score >= best.score * MIN_SANCTION_SCORE_RATIO;
+    isLinkedTo(best, passage) || passage.score >= best.score - MAX_SANCTION_SCORE_GAP;
   return passages
     .filter((passage) => SANCTION_SUMMARY.test(passage.rule?.summary ?? '') && isRelevant(passage))
     .slice(0, 1);
@@ -108,13 +89,7 @@ export function rankPassages(
 ): Passage[] {
   const followLinks = (passage: Passage): Passage[] =>
     (passage.rule?.links ?? []).flatMap((link) => resolveLink(index, results, passage, link));
-  const matches = results
-    .flatMap(splitResult)
-    .sort(
-      (left, right) =>
-        Number(right.origin === 'reference') - Number(left.origin === 'reference') ||
-        right.score - left.score,
-    );
+  const matches = results.flatMap(splitResult).sort(compareMatches);
   const passages = removeDuplicates(
     matches.toSpliced(2 * LINK_SOURCE_COUNT, 0, ...matches.slice(0, LINK_SOURCE_COUNT).flatMap(followLinks)),
   );

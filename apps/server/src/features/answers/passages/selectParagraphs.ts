@@ -48,8 +48,14 @@ export async function selectParagraphs(
     query,
     maxLength,
   );
-  return sortIndexes(
-    positions.flatMap((position) => findSentenceIndexes(texts, paragraphIndexes[position]!)),
+  const sentenceIndexes = positions.flatMap((position) =>
+    findSentenceIndexes(texts, paragraphIndexes[position]!),
+  );
+  // A rule with its own sanction can include the offence of another part, but not that part's sanction.
+  const sanctionIndexes = paragraphIndexes.filter((index) => SANCTION.test(texts[index] ?? ''));
+  return sortIndexes(sentenceIndexes).filter(
+    (index) =>
+      sanctionIndexes.length === 0 || sanctionIndexes.includes(index) || !SANCTION.test(texts[index] ?? ''),
   );
 }
 

@@ -11,7 +11,7 @@ const MAX_LEADING_PASSAGE_LENGTH = 2000;
 const MAX_PASSAGE_LENGTH = 700;
 
 /** Returns the rule's summary when its own paragraphs support every figure in it. */
-export function getVerifiedSummary(passage: Passage): string | undefined {
+function getVerifiedSummary(passage: Passage): string | undefined {
   const summary = passage.rule?.summary;
   if (!summary || passage.paragraphIndexes.length === 0) return summary;
   const sourceTexts = getSourceTexts({ ...passage, summary: undefined });

@@ -1,28 +1,10 @@
-import type { ProvisionReference } from '@legal-rights/legislation/search';
 import type { Evidence } from '../evidence.ts';
 import { getSourceTexts } from '../passages/passage.ts';
 import { createViolations, type Violation } from './violation.ts';
 
 const MASK = '§';
-const ACT_NAME =
-  /^,? (?:(?:(?!цього)\p{L}+ ){0,3}(?:[Кк]одексу|Закону|[Пп]останови (?:КМУ|Каб|№)|[Нн]аказу (?:М|№))|(?:\p{Lu}{1,2}КУ?|ЗУ)(?!\p{L}))/u;
 const LAW_TITLE = /(?<=Закон\p{L}* (?:України )?[«"“])Про [^»"”]+/gu;
 const WEB_ADDRESS = /https?:\/\/\S+|\b[a-z][a-z\d-]*(?:\.[a-z\d-]+)*\.[a-z]{2,}\b/gi;
-
-function isRetrieved(
-  { text, actId, provisionIds }: ProvisionReference,
-  prose: string,
-  { passages }: Evidence,
-): boolean {
-  // «Стаття 130 Податкового кодексу» is not article 130 of a retrieved act.
-  const namesUnknownAct =
-    !actId &&
-    prose
-      .split(text)
-      .slice(1)
-      .some((followingText) => ACT_NAME.test(followingText));
-  return !namesUnknownAct && passages.some(({ provision }) => provisionIds.includes(provision.id));
-}
 
 /**
  * Checks each article, law title and web address in `prose`. Returns the prose without its references, whose
@@ -49,7 +31,7 @@ export function verifyReferences(
   return {
     violations: createViolations('unknown_reference', [
       ...references
-        .filter((reference) => !isRetrieved(reference, unlabelledProse, evidence))
+        .filter(({ provisionIds }) => !passages.some(({ provision }) => provisionIds.includes(provision.id)))
         .map(({ text }) => text),
       ...names.filter((name) => !knownText.includes(name)),
     ]),

@@ -1,4 +1,4 @@
-import { extractWords } from '@legal-rights/legislation/search';
+import { extractWords } from '@legal-rights/content/text';
 import type { FeatureVector } from './logisticRegression.ts';
 
 const STEM_LENGTH = 5;

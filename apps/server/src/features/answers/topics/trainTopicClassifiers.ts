@@ -1,4 +1,6 @@
 import { EMBEDDING_MODEL } from '@legal-rights/content/vectors';
+import { averageVectors, subtractVector } from '@legal-rights/legislation/vectors';
+import type { TrainingSets, TrainingText } from './loadTrainingSets.ts';
 import {
   computeLogit,
   trainLogisticRegression,
@@ -8,20 +10,12 @@ import {
 } from './logisticRegression.ts';
 import { createStemFeatures, extractStems } from './topicFeatures.ts';
 
-const LEXICAL_REGULARIZATION = 0.0001;
-const SEMANTIC_REGULARIZATION = 0.0005;
+const LEXICAL_REGULARIZATION = 0.00001;
+const SEMANTIC_REGULARIZATION = 0.0001;
 /** Brings a centred embedding to about unit length. */
 const EMBEDDING_SCALE = 2.5;
 const MIN_STEM_COUNT = 2;
 
-export interface TrainingText {
-  text: string;
-  /** Unit length. */
-  vector: Float32Array;
-}
-
-/** `annotated` holds the annotations' questions, and `covered` the other questions that the corpus answers. */
-export type TrainingSets = Record<'offTopic' | 'uncovered' | 'covered' | 'annotated', TrainingText[]>;
 type Task = [setName: keyof TrainingSets, label: 0 | 1, weight: number][];
 type Classifier = Record<'lexical' | 'semantic', LinearModel>;
 
@@ -52,22 +46,21 @@ export function trainTopicClassifiers(sets: TrainingSets): {
     .sort();
   const stemIndexes = new Map(stems.map((stem, index) => [stem, index]));
   const indexes = Array.from({ length: EMBEDDING_MODEL.dimensionCount }, (_value, index) => index);
-  const centre = indexes.map(
-    (index) => texts.reduce((sum, { vector }) => sum + vector[index]!, 0) / texts.length,
-  );
+  const centre = averageVectors(texts.flatMap(({ vector }) => (vector ? [vector] : [])));
 
   function trainClassifier(task: Task): Classifier {
-    const createGroups = (createFeatures: (text: TrainingText) => FeatureVector): ExampleGroup[] =>
+    const createGroups = (createFeatures: (text: TrainingText) => FeatureVector | []): ExampleGroup[] =>
       task.map(([setName, label, weight]) => ({
         label,
         weight,
-        examples: sets[setName].map(createFeatures),
+        examples: sets[setName].flatMap(createFeatures),
       }));
     const lexicalGroups = createGroups(({ text }) => createStemFeatures(text, stemIndexes));
-    const semanticGroups = createGroups(({ vector }) => ({
-      indexes,
-      values: vector.map((value, index) => (value - centre[index]!) * EMBEDDING_SCALE),
-    }));
+    const semanticGroups = createGroups(({ vector }) =>
+      vector
+        ? { indexes, values: subtractVector(vector, centre).map((value) => value * EMBEDDING_SCALE) }
+        : [],
+    );
     const centredModel = trainLogisticRegression(semanticGroups, indexes.length, SEMANTIC_REGULARIZATION);
     // The centre and scale move into the model, so that it applies to a raw embedding.
     const weights = centredModel.weights.map((weight) => weight * EMBEDDING_SCALE);
