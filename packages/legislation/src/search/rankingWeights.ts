@@ -38,7 +38,7 @@ export const RANKING_WEIGHTS: RankingWeights = {
     unannotatedLexical: 1.26,
     unannotatedBonus: -0.8,
   },
-  guideBonus: 0,
+  guideBonus: -2,
   categoryBonus: 0.7,
   linkPull: 0.3,
   conversationShare: 0.7,

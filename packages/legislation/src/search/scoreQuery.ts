@@ -6,6 +6,8 @@ import { splitQuestion } from './splitQuestion.ts';
 import type { SearchQuery, TextEmbedder } from './types.ts';
 
 const CONTEXT_QUESTION_COUNT = 2;
+/** The longer a split question is relative to this, the less its score as a whole counts. */
+const COHERENT_LENGTH = 550;
 
 export interface QueryScores {
   scores: Float32Array;
@@ -16,6 +18,10 @@ export interface QueryScores {
 function prepareText(text: string): string {
   const normalizedText = normalizeText(text).replaceAll('’', "'");
   return /\p{Ll}/u.test(normalizedText) ? normalizedText : normalizedText.toLowerCase();
+}
+
+function blendScores(scores: Float32Array, otherScores: Float32Array, otherShare: number): Float32Array {
+  return scores.map((score, index) => score + otherShare * (otherScores[index]! - score));
 }
 
 /** Scores every passage against a question, the parts of a long question and the conversation. */
@@ -39,14 +45,16 @@ export async function scoreQuery(
     .reduce((best, partScores) =>
       best.map((score, index) => Math.max(score, weights.backgroundWeight * partScores[index]!)),
     );
-  const conversationScores = scoreLists[parts.length];
-  if (conversationScores) {
-    scores = scores.map(
-      (score, index) => score + weights.conversationShare * (conversationScores[index]! - score),
+  const questionVector = embeddings && normalizeLength(averageVectors(embeddings.slice(0, parts.length)));
+  if (background.length > 0) {
+    const wholeText = parts.join(' ');
+    scores = blendScores(
+      scores,
+      scorePassages(wholeText, questionVector, weights),
+      COHERENT_LENGTH / wholeText.length,
     );
   }
-  return {
-    scores,
-    questionVector: embeddings && normalizeLength(averageVectors(embeddings.slice(0, parts.length))),
-  };
+  const conversationScores = scoreLists[parts.length];
+  if (conversationScores) scores = blendScores(scores, conversationScores, weights.conversationShare);
+  return { scores, questionVector };
 }

@@ -1,5 +1,5 @@
 /** A longer question is split, because its point drowns in one embedding or one bag of words. */
-const MAX_WHOLE_LENGTH = 450;
+const MAX_WHOLE_LENGTH = 700;
 const PART_LENGTH = 220;
 /** A sentence, or a run of words where the writer uses no punctuation. */
 const SENTENCE = new RegExp(
