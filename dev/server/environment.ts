@@ -6,6 +6,7 @@ export const DEV_ENVIRONMENT = {
   HOST: '127.0.0.1',
   TOKEN_SECRET: hash('sha256', 'development TOKEN_SECRET'),
   HASH_SECRET: hash('sha256', 'development HASH_SECRET'),
+  FILE_ENCRYPTION_SECRET: hash('sha256', 'development FILE_ENCRYPTION_SECRET'),
   TRUSTED_PROXY_COUNT: '0',
   RATE_LIMIT_MULTIPLIER: '10000',
   ANSWER_CONCURRENCY: '256',

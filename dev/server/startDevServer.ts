@@ -1,3 +1,4 @@
+import { createTesseractRecognizer } from '../../apps/server/src/adapters/ocr/tesseractRecognizer.ts';
 import { openLegislation } from '../../apps/server/src/adapters/openLegislation.ts';
 import { createModelTranscriber } from '../../apps/server/src/adapters/speech/modelTranscriber.ts';
 import { readEnvironment } from '../../apps/server/src/configuration/readEnvironment.ts';
@@ -10,6 +11,7 @@ import { createDevAnswerEngine } from './answers/createDevAnswerEngine.ts';
 import { corsFeature } from './corsFeature.ts';
 import { createDevStoreVerifiers } from './createDevStoreVerifiers.ts';
 import { devMailer } from './devMailer.ts';
+import { createDevDocumentAnalyzer } from './documents/createDevDocumentAnalyzer.ts';
 import { DEV_ENVIRONMENT } from './environment.ts';
 import { FakeTranscriber } from './FakeTranscriber.ts';
 import { importInBackground } from './importInBackground.ts';
@@ -26,6 +28,8 @@ export async function startDevServer(): Promise<RunningServer> {
       return {
         legislation,
         mailer: devMailer,
+        textRecognizer: await createTesseractRecognizer(context),
+        documentAnalyzer: createDevDocumentAnalyzer(legislation, context),
         transcriber: context.environment.SPEECH_MODEL_URL
           ? createModelTranscriber(context.environment)
           : new FakeTranscriber(),

@@ -1,6 +1,7 @@
 import type { TokenResponse } from '@legal-rights/contracts/auth';
 import type { Plan } from '@legal-rights/contracts/quota';
 import { addYears } from 'date-fns/addYears';
+import { createTesseractRecognizer } from '../../apps/server/src/adapters/ocr/tesseractRecognizer.ts';
 import type { Environment } from '../../apps/server/src/configuration/parseConfiguration.ts';
 import type { Adapters, BaseContext } from '../../apps/server/src/context.ts';
 import type { Feature } from '../../apps/server/src/feature.ts';
@@ -9,6 +10,7 @@ import { FEATURES } from '../../apps/server/src/features/index.ts';
 import { startServer, type RunningServer } from '../../apps/server/src/startServer.ts';
 import { corsFeature } from '../../dev/server/corsFeature.ts';
 import { createDevStoreVerifiers } from '../../dev/server/createDevStoreVerifiers.ts';
+import { extractiveDocumentAnalyzer } from '../../dev/server/documents/extractiveDocumentAnalyzer.ts';
 import { DEV_ENVIRONMENT } from '../../dev/server/environment.ts';
 import { FakeAnswerEngine } from '../../dev/server/FakeAnswerEngine.ts';
 import { FakeTranscriber } from '../../dev/server/FakeTranscriber.ts';
@@ -79,6 +81,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...fakes,
       legislation: await createTestLegislation(context),
       storeVerifiers: createDevStoreVerifiers(clock),
+      textRecognizer: await createTesseractRecognizer(context),
+      documentAnalyzer: extractiveDocumentAnalyzer,
       ...(await options.createAdapters?.(context)),
     }),
   });

@@ -1,4 +1,5 @@
 import { chatModelConfigurationSchema, createOpenAiChatModel } from './adapters/chatModel/openAiChatModel.ts';
+import { createTesseractRecognizer, ocrConfigurationSchema } from './adapters/ocr/tesseractRecognizer.ts';
 import { openLegislation } from './adapters/openLegislation.ts';
 import { createSmtpMailer, smtpConfigurationSchema } from './adapters/smtpMailer.ts';
 import {
@@ -10,6 +11,7 @@ import { storeConfigurationSchema } from './adapters/stores/storeConfiguration.t
 import { readEnvironment } from './configuration/readEnvironment.ts';
 import { migrateDatabase } from './database/migrateDatabase.ts';
 import { ModelAnswerEngine } from './features/answers/model/ModelAnswerEngine.ts';
+import { ModelDocumentAnalyzer } from './features/documents/model/ModelDocumentAnalyzer.ts';
 import { FEATURES } from './features/index.ts';
 import { handleProcessEvents, runMain } from './process.ts';
 import { startServer } from './startServer.ts';
@@ -26,11 +28,18 @@ await runMain(async () => {
       storeConfigurationSchema,
       chatModelConfigurationSchema,
       smtpConfigurationSchema,
+      ocrConfigurationSchema,
     ],
     async createAdapters(context) {
       const legislation = await openLegislation(context, { requiresCompleteIndex: true });
       return {
         legislation,
+        textRecognizer: await createTesseractRecognizer(context),
+        documentAnalyzer: new ModelDocumentAnalyzer(
+          legislation,
+          createOpenAiChatModel(context.environment),
+          context.logger,
+        ),
         mailer: createSmtpMailer(context.environment),
         transcriber: createModelTranscriber(context.environment),
         storeVerifiers: createStoreVerifiers(context, {

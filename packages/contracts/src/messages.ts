@@ -1,4 +1,5 @@
 import { array, boolean, object, string, type InferType } from 'yup';
+import { documentAnalysisSchema } from './documents.ts';
 import { ERROR_CODES } from './errors.ts';
 import { createOptionalTextSchema } from './fields.ts';
 import { citationSchema } from './legislation.ts';
@@ -34,6 +35,8 @@ export const messageSchema = object({
   citations: array(citationSchema).required(),
   immediateSteps: array(string().required()).required(),
   guideIds: array(string().required()).required(),
+  /** In a page of messages, the sections of the answer that is a document's analysis. */
+  analysis: documentAnalysisSchema.optional().default(undefined),
   rating: string().oneOf(RATINGS).nullable().defined(),
   reported: boolean().required(),
   /** An operator's correction of a reported answer. */

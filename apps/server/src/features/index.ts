@@ -2,6 +2,7 @@ import type { Feature } from '../feature.ts';
 import { authFeature } from './auth/feature.ts';
 import { backOfficeFeature } from './backOffice/feature.ts';
 import { conversationsFeature } from './conversations/feature.ts';
+import { documentsFeature } from './documents/feature.ts';
 import { draftsFeature } from './drafts/feature.ts';
 import { lawyersFeature } from './lawyers/feature.ts';
 import { legislationFeature } from './legislation/feature.ts';
@@ -19,6 +20,7 @@ export const FEATURES: Feature[] = [
   questionsFeature,
   conversationsFeature,
   messagesFeature,
+  documentsFeature,
   subscriptionsFeature,
   transcriptionFeature,
   legislationFeature,

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.ts';
 import { splitPage } from '../../database/splitPage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getConversation } from '../conversations/getConversation.ts';
+import { findAnalysis } from '../documents/storedAnalysis.ts';
 import { serializeMessage } from './serializeMessage.ts';
 
 export async function listMessages(
@@ -23,5 +24,10 @@ export async function listMessages(
     .all();
   const { items, nextCursor } = splitPage(rows, limit, (message) => String(message.position));
   const now = context.clock.now();
-  return { messages: items.map((message) => serializeMessage(message, now)), nextCursor };
+  const messages = items.map((message) => serializeMessage(message, now));
+  const analysisMessage = messages.find(
+    ({ role, inputMode }) => role === 'assistant' && inputMode === 'document',
+  );
+  if (analysisMessage) analysisMessage.analysis = await findAnalysis(context.db, conversationId);
+  return { messages, nextCursor };
 }

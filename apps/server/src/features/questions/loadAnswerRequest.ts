@@ -1,5 +1,7 @@
 import type { ServerContext } from '../../context.ts';
 import type { AnswerRequest } from '../answers/answerEngine.ts';
+import { formatAnalysis } from '../documents/formatAnalysis.ts';
+import { parseAnalysis } from '../documents/storedAnalysis.ts';
 import { getAnswerMessage } from '../messages/getAnswerMessage.ts';
 
 const MAX_CONTEXT_MESSAGE_COUNT = 10;
@@ -20,11 +22,14 @@ export async function loadAnswerRequest(
     .all();
   const document =
     conversation.kind === 'document'
-      ? await DocumentUpload.where({ conversationId }).select('ocrText').first()
+      ? await DocumentUpload.where({ conversationId }).select('ocrText', 'analysis').first()
       : null;
+  const analysis = parseAnalysis(document?.analysis);
   return {
-    messages: messages.toReversed(),
+    // An upload without a question has an empty user message.
+    messages: messages.filter(({ text }) => text !== '').toReversed(),
     category: conversation.category ?? 'general',
     documentText: document?.ocrText ?? undefined,
+    documentAnalysisText: analysis && formatAnalysis(analysis),
   };
 }
