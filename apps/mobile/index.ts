@@ -7,6 +7,7 @@ import { openEncryptedStorage } from './src/device/encryptedStorage';
 import { expoBilling } from './src/device/expoBilling';
 import { createExpoFileSharer } from './src/device/expoFileSharer';
 import { createExpoNotificationScheduler } from './src/device/expoNotifications';
+import { expoPageImages } from './src/device/expoPageImages';
 import { expoSecretStore } from './src/device/expoSecretStore';
 import { expoSmsComposer } from './src/device/expoSmsComposer';
 import { expoTemporaryFiles } from './src/device/expoTemporaryFiles';
@@ -28,6 +29,7 @@ const services: AppServices = {
   fileSharer: createExpoFileSharer(),
   DatePicker: NativeDatePicker,
   billing: expoBilling,
+  pageImages: expoPageImages,
   temporaryFiles: expoTemporaryFiles,
   openSettings: () => Linking.openSettings(),
 };

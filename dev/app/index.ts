@@ -10,6 +10,7 @@ import { createBrowserBilling } from './browserBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNotifications } from './browserNotifications';
+import { createBrowserPageImages } from './browserPageImages';
 import { browserSecretStore } from './browserSecretStore';
 import { browserSmsComposer } from './browserSmsComposer';
 import { browserTemporaryFiles } from './browserTemporaryFiles';
@@ -34,6 +35,7 @@ const services: AppServices = {
   fileSharer: browserFileSharer,
   DatePicker: BrowserDatePicker,
   billing: createBrowserBilling(),
+  pageImages: createBrowserPageImages(),
   temporaryFiles: browserTemporaryFiles,
   openSettings: () => Promise.resolve(alert('Дозволи сайту можна змінити біля адресного рядка браузера.')),
 };

@@ -53,6 +53,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}): TestSe
     monitoring: { setUserId: jest.fn(), reportError: jest.fn(), reportFailedCall: jest.fn() },
     billing: createTestBilling(),
     microphone: createTestMicrophone(),
+    pageImages: { saveImage: jest.fn(), listImageUris: () => [] },
     temporaryFiles: { readFile: jest.fn(async () => new Blob(['content'])), deleteFile: jest.fn() },
     openSettings: jest.fn(async () => {}),
     location: createTestLocation(),

@@ -4,8 +4,10 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Linking } from 'react-native';
 import type { AppServices } from '../runtime/services';
 import { expoLocation } from './expoLocation';
+import { expoCamera } from './expoCamera';
 import { expoMicrophone } from './expoMicrophone';
 import { expoNetworkMonitor } from './network';
+import { pickImages } from './pickImages';
 
 /** Adapters that work on iOS, on Android and in a browser, so every entry point passes the same ones. */
 export const crossPlatformServices = {
@@ -19,4 +21,6 @@ export const crossPlatformServices = {
   location: expoLocation,
   vibrate: () => impactAsync(ImpactFeedbackStyle.Heavy),
   microphone: expoMicrophone,
+  camera: expoCamera,
+  pickImages,
 } satisfies Partial<AppServices>;

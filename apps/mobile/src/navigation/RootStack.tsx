@@ -4,6 +4,7 @@ import { actionScreens } from '../features/actions/routes';
 import { authScreens } from '../features/auth/routes';
 import { categoryScreens } from '../features/categories/routes';
 import { chatScreens } from '../features/chat/routes';
+import { documentScreens } from '../features/documents/routes';
 import { guideScreens } from '../features/guides/routes';
 import { hotlineScreens } from '../features/hotlines/routes';
 import { lawyerScreens } from '../features/lawyers/routes';
@@ -34,6 +35,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...categoryScreens,
         ...chatScreens,
+        ...documentScreens,
         ...paywallScreens,
         ...profileScreens,
       },

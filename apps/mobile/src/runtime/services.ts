@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DatePickerProps } from '../device/datePicker';
 import type { Billing } from '../device/billing';
+import type { Camera } from '../device/camera';
 import type { KeyValueStorage } from '../device/encryptedStorage';
 import type { Microphone } from '../device/microphone';
 import type { FileSharer } from '../device/fileSharer';
@@ -9,6 +10,7 @@ import type { Monitoring } from '../device/monitoring';
 import type { NetworkMonitor } from '../device/network';
 import type { NotificationScheduler } from '../device/notifications';
 import type { SmsComposer } from '../device/smsComposer';
+import type { PageImages } from '../device/pageImages';
 import type { TemporaryFiles } from '../device/temporaryFiles';
 
 /** Every external dependency of the app. An entry point passes them to `<App services>`. */
@@ -35,6 +37,10 @@ export interface AppServices {
   DatePicker: ComponentType<DatePickerProps>;
   billing: Billing;
   microphone: Microphone;
+  camera: Camera;
+  /** Resolves to the URIs of temporary copies of the photos that the user picked. */
+  pickImages: (maxCount: number) => Promise<string[]>;
+  pageImages: PageImages;
   temporaryFiles: TemporaryFiles;
   /** Opens the app's permissions in the system settings. */
   openSettings: () => Promise<unknown>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { OutboxStore } from '../features/chat/OutboxStore';
 import { HistoryStore } from '../features/conversations/HistoryStore';
+import { useDocumentTasks } from '../features/documents/useDocumentTasks';
 import { LawyerStore } from '../features/lawyers/LawyerStore';
 import { useGuideChanges } from '../features/guides/useGuideChanges';
 import { usePurchaseRecovery } from '../features/paywall/usePurchaseRecovery';
@@ -16,6 +17,7 @@ const CONNECTION_CHECK_INTERVAL_MS = 5000;
 function AccountTasks(): null {
   useMonitoredUser();
   usePurchaseRecovery();
+  useDocumentTasks();
   useRefresh(useStore(ProfileStore).refresh);
   useRefresh(useStore(OutboxStore).resumeQuestions);
   useRefresh(useStore(HistoryStore).synchronizeHistory);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, RADIUS, SPACING, Text, useColors } from '../../ui';
 import { MatchingActions } from '../actions/MatchingActions';
 import { AnswerCard } from '../answers/AnswerCard';
+import { AnalysisView } from '../documents/AnalysisView';
 import type { Exchange } from './createExchanges';
 import { FailedAnswer, FailedQuestion } from './failureCards';
 import { TypingCard } from './TypingCard';
@@ -23,6 +24,8 @@ function Reply({
   if (outgoingQuestion || answer?.status === 'pending') return <TypingCard />;
   if (!answer) return null;
   if (answer.status === 'failed') return <FailedAnswer answer={answer} questionText={questionText} />;
+  if (answer.analysis)
+    return <AnalysisView answer={answer} analysis={answer.analysis} conversation={conversation} />;
   return <AnswerCard answer={answer} questionText={questionText} conversation={conversation} />;
 }
 
@@ -36,7 +39,9 @@ export function ExchangeView({ exchange, conversation }: Props): ReactElement {
         </View>
       )}
       <Reply exchange={exchange} conversation={conversation} />
-      {exchange.answer && <MatchingActions citations={exchange.answer.citations} />}
+      {exchange.answer && !exchange.answer.analysis && (
+        <MatchingActions citations={exchange.answer.citations} />
+      )}
     </Column>
   );
 }

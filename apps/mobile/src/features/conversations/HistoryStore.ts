@@ -5,6 +5,7 @@ import { getDraftKey } from '../chat/chatParams';
 import { OutboxStore } from '../chat/OutboxStore';
 import { QuestionDraftStore } from '../chat/QuestionDraftStore';
 import { ThreadStore } from '../chat/ThreadStore';
+import { DocumentUploadStore } from '../documents/DocumentUploadStore';
 import { ProvisionChangeStore } from '../provisions/ProvisionChangeStore';
 import { ProvisionStore } from '../provisions/ProvisionStore';
 import { ConversationListStore } from './ConversationListStore';
@@ -36,6 +37,7 @@ export class HistoryStore extends AccountStore {
     const result = await this.context.api.request('DELETE /conversations');
     if (!result.ok) return result;
     this.outbox.removeQuestions(() => true);
+    this.context.getStore(DocumentUploadStore).clearUpload();
     await Promise.all([
       this.list.clearList(),
       this.threads.clearThreads(),

@@ -4,6 +4,7 @@ import { Screen, Section, Sheet } from '../../ui';
 import { CategoryTiles } from '../categories/CategoryTiles';
 import { UnansweredQuestions } from '../chat/UnansweredQuestions';
 import { RecentConversations } from '../conversations/RecentConversations';
+import { DocumentEntry } from '../documents/DocumentEntry';
 import { GuideShortcuts } from '../guides/GuideShortcuts';
 import { OfflineSuggestions } from '../guides/OfflineSuggestions';
 import { UpcomingReminders } from '../reminders/UpcomingReminders';
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactElement {
       <OfflineSuggestions chat={{}} />
       <UnansweredQuestions />
       <UpcomingReminders />
+      <DocumentEntry />
       <CategoryTiles />
       <Section title={t`Що робити зараз`}>
         <Sheet>
