@@ -11,7 +11,7 @@ export function OfflineBanner(): ReactElement | null {
       <Banner
         tone="caution"
         icon="cloud-off-outline"
-        message={t`Немає зв’язку. Збережене можна читати, надсилання вимкнено.`}
+        message={t`Немає зв’язку: запитання не надсилаються. SOS і збережене працюють.`}
       />
     </View>
   );
