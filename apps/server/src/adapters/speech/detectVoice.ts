@@ -1,5 +1,6 @@
 import { PitchDetector } from 'pitchy';
 import type { PcmAudio } from '../../features/transcription/transcriber.ts';
+import { getQuantile } from './getQuantile.ts';
 
 export const FRAME_SECONDS = 0.03;
 const ANALYSIS_SAMPLE_RATE = 4000;
@@ -42,8 +43,7 @@ function filterSamples({ samples, sampleRate }: PcmAudio, factor: number): Float
 }
 
 function getAudibleEnergy(energies: number[]): number {
-  const noiseFloor =
-    Float64Array.from(energies).sort()[Math.floor(energies.length * NOISE_FLOOR_QUANTILE)] ?? 0;
+  const noiseFloor = getQuantile(energies, NOISE_FLOOR_QUANTILE);
   return Math.max(MIN_ENERGY, noiseFloor * MIN_SIGNAL_TO_NOISE_RATIO);
 }
 

@@ -1,6 +1,7 @@
 import { concatenateSamples } from '../../features/transcription/concatenateSamples.ts';
 import type { PcmAudio } from '../../features/transcription/transcriber.ts';
 import { detectVoice, FRAME_SECONDS, type AudioFrame } from './detectVoice.ts';
+import { normalizeLevel } from './normalizeLevel.ts';
 
 function countFrames(seconds: number): number {
   return Math.round(seconds / FRAME_SECONDS);
@@ -45,7 +46,7 @@ export function splitSpeech(audio: PcmAudio): PcmAudio[] {
   const segments: AudioFrame[][] = [];
   while (frames.length > MAX_SEGMENT_FRAME_COUNT) segments.push(frames.splice(0, findSplitIndex(frames)));
   return [...segments, frames].filter(hasSpeech).map((segment) => ({
-    samples: concatenateSamples(segment.map(({ samples }) => samples)),
+    samples: concatenateSamples(normalizeLevel(segment)),
     sampleRate: audio.sampleRate,
   }));
 }
