@@ -1,7 +1,13 @@
 import type { Billing, StoreTransaction } from '@legal-rights/mobile/src/device/billing';
-import { showPaymentSheet } from './showPaymentSheet';
+import { showSystemDialog } from './showSystemDialog';
 
 const STORAGE_KEY = 'dev-store-transactions';
+const CHOICE_LABELS = {
+  unfinished: 'Оплатити',
+  pending: 'Відкласти оплату',
+  failed: 'Відхилити картку',
+  cancelled: 'Скасувати',
+};
 
 type StoredTransaction = Omit<StoreTransaction, 'finishTransaction'>;
 
@@ -34,8 +40,12 @@ export function createBrowserBilling(): Billing {
         { productId: 'pro_yearly', displayPrice: '1\u00a0188,00\u00a0грн', price: 1188 },
       ]),
     async requestPurchase(productId) {
-      const choice = await showPaymentSheet(productId);
-      if (choice === 'cancelled') return choice;
+      const choice = await showSystemDialog(
+        'Тестовий магазин',
+        `Тестовий магазин: ${productId}. Кошти не списуються.`,
+        CHOICE_LABELS,
+      );
+      if (!choice || choice === 'cancelled') return 'cancelled';
       if (choice === 'failed') throw new Error('The dev store declined the payment');
       const transaction = { productId, receipt: `dev:${crypto.randomUUID()}`, state: choice };
       saveTransaction(transaction);

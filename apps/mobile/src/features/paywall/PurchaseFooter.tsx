@@ -38,7 +38,7 @@ export const PurchaseFooter = observer(function PurchaseFooter({
         <Text
           variant="secondary"
           style={{ textAlign: 'center' }}
-        >{t`${price} з автоматичним продовженням. Скасувати можна будь-коли.`}</Text>
+        >{t`${price} з автопродовженням. Скасувати можна будь-коли.`}</Text>
       )}
     </>
   );

@@ -41,7 +41,7 @@ export const VoiceInput = observer(function VoiceInput({ draftKey, children }: P
           <Button
             variant="text"
             icon="microphone-off"
-            label={t`Дозволити мікрофон у налаштуваннях`}
+            label={t`Налаштування мікрофона`}
             onPress={openSettings}
           />
         )}
