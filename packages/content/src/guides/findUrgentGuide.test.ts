@@ -5,6 +5,8 @@ import { findUrgentGuide } from './findUrgentGuide.ts';
 const URGENT_TEXTS = {
   detention: [
     'мене щойно затримали біля метро',
+    'мені сказали проїхати у відділок',
+    'поліція не дає піти вже дві години',
     'МЕНЯ ЗАДЕРЖАЛИ ПОМОГИТЕ',
     'нас повязали мусора',
     'Поліція затримує, що казати?',
@@ -22,6 +24,7 @@ const URGENT_TEXTS = {
   ],
   'taken-to-tcc': [
     'тцк забрали з зупинки',
+    'люди в пікселі силою посадили в машину',
     'меня везут в военкомат',
     'запхали в бус',
     'бусифікували',
@@ -43,6 +46,7 @@ const URGENT_TEXTS = {
   ],
   'home-search': [
     'у нас обшук',
+    'прийшли додому з поліції і щось шукають',
     'к нам пришли с обыском',
     'СБУ вибиває двері',
     'менты ломятся в квартиру',
@@ -68,6 +72,7 @@ const URGENT_TEXTS = {
   ],
   interrogation: [
     'завтра йду на допит',
+    'следак давит чтобы я признался',
     'меня допрашивают пятый час',
     'викликають до слідчого',
     'визвали в поліцію на бесіду',
@@ -78,6 +83,7 @@ const URGENT_TEXTS = {
     "чоловік б'є мене",
     'чоловік бʼє дітей',
     'муж бьёт',
+    'муж пьяный ломает дверь, я с ребенком в ванной',
     'Муж меня вчера бил',
     'мене побив співмешканець',
     'бывший угрожает убить',
@@ -137,6 +143,8 @@ const ORDINARY_TEXTS = [
   'Чоловік не платить аліменти',
   'як розлучитися з чоловіком',
   'шукаю роботу',
+  'ТЦК не відповідає на заяву',
+  'ціни б’ють по кишені',
   'який бюджет на 2027 рік',
   'як забрати дитину з садочка',
   'Який штраф за перевищення швидкості?',
@@ -153,10 +161,10 @@ it.each(ORDINARY_TEXTS)('finds no guide for «%s»', (text) => {
   expect(findUrgentGuide(text)?.id).toBeUndefined();
 });
 
-it('finds an urgent sentence among ordinary ones, in any letter case and spacing', () => {
+it('finds an urgent sentence among ordinary ones, in any letter case and spacing', async () => {
   const ordinaryText = fc.constantFrom(...ORDINARY_TEXTS);
   const urgentText = fc.constantFrom(...Object.values(URGENT_TEXTS).flat());
-  fc.assert(
+  await fc.assert(
     fc.property(fc.tuple(ordinaryText, urgentText, ordinaryText), (sentences) => {
       expect(findUrgentGuide(sentences.join('. ').toUpperCase().replaceAll(' ', ' \u00a0'))).toBeDefined();
     }),

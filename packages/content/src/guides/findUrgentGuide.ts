@@ -1,5 +1,6 @@
 import type { Guide } from './guide.ts';
 import { findGuide } from './guideCatalog.ts';
+import { scoreGuides } from './scoreGuides.ts';
 import * as words from './urgentVocabulary.ts';
 import {
   createWordSequence,
@@ -46,9 +47,13 @@ const CUSTODY_RULES: Rule[] = [
   ['taken-to-tcc', words.FORCED_MOBILISATION],
   ['taken-to-tcc', words.RECRUITMENT_OFFICE, COERCION],
   ['taken-to-tcc', matchNear(COERCION, words.VAN)],
+  ['taken-to-tcc', COERCION, matchWords('[ву] (піксел|камуфляж)*')],
   ['detention', words.CUSTODY],
+  ['detention', matchSequence(matchAny(SPEAKER_COERCION, RELATIVE_COERCION), matchWords('[зс] в?улиці'))],
+  ['detention', matchSequence(words.OFFICER, words.CONFINEMENT)],
   ['detention', matchNear(COERCION, words.POLICE_STATION)],
-  ['detention', matchNear(COERCION, words.OFFICER), matchAny(SPEAKER_COERCION, RELATIVE_COERCION)],
+  ['detention', SPEAKER_COERCION, matchAny(words.OFFICER, words.POLICE_STATION)],
+  ['detention', matchNear(COERCION, words.OFFICER), RELATIVE_COERCION],
 ];
 
 const INVESTIGATION_RULES: Rule[] = [
@@ -70,7 +75,11 @@ const INVESTIGATION_RULES: Rule[] = [
   ],
   ['home-search', words.SEARCH],
   ['car-search', AUTHORITY, matchNear(words.INSPECTION, words.CAR_INTERIOR)],
-  ['car-search', OFFICIAL, matchSequence(matchWords('огля*, осм[оа]тр*'), words.CAR)],
+  [
+    'car-search',
+    OFFICIAL,
+    matchSequence(matchWords('огля*, осм[оа]тр*, риют*, роют*, л[аіе]з*, нишпор*'), words.CAR),
+  ],
   ['personal-search', AUTHORITY, matchNear(words.INSPECTION, words.BELONGINGS)],
   [
     'personal-search',
@@ -78,8 +87,19 @@ const INVESTIGATION_RULES: Rule[] = [
     matchSequence(matchWords('огля*, осм[оа]тр*, перевір*, провер*, показ*'), matchWords('речі, вещи')),
   ],
   ['home-search', matchNear(OFFICIAL, words.FORCED_ENTRY), words.HOME],
+  [
+    'home-search',
+    words.OFFICER,
+    matchSequence(matchWords('огля*, осм[оа]тр*, винос*, вилуч*, изыма*'), words.HOME),
+  ],
   ['interrogation', words.INTERROGATION],
+  ['interrogation', matchAny(words.OFFICER, words.POLICE_STATION), words.CONFESSION],
 ];
+
+const DETECTED_GUIDE_IDS = new Set(
+  [...VIOLENCE_RULES, ...CUSTODY_RULES, ...INVESTIGATION_RULES].map(([guideId]) => guideId),
+);
+const MIN_SIMILARITY_SCORE = 0.33;
 
 function applyRules(rules: readonly Rule[], sequence: string): string | undefined {
   return rules.find(([, ...patterns]) => patterns.every((pattern) => hasMatch(sequence, pattern)))?.[0];
@@ -92,6 +112,15 @@ function detectCustody(sequence: string): string | undefined {
   return guideId && hasMatch(personalSequence, RELATIVE_COERCION) ? 'relative-detained' : guideId;
 }
 
+/** Covers wording that no rule lists: a clause names an official, and its closest guide is an urgent one. */
+function detectBySimilarity(sequence: string): string | undefined {
+  return sequence
+    .split('.')
+    .filter((clause) => hasMatch(clause, OFFICIAL))
+    .flatMap((clause) => scoreGuides(clause).slice(0, 1))
+    .find(({ guide, score }) => score >= MIN_SIMILARITY_SCORE && DETECTED_GUIDE_IDS.has(guide.id))?.guide.id;
+}
+
 /**
  * Returns the guide whose immediate steps fit a text about violence, detention, being taken to the ТЦК, a search
  * or an interrogation. Tense is ignored: a missed emergency costs more than steps shown needlessly.
@@ -101,6 +130,7 @@ export function findUrgentGuide(text: string): Guide | undefined {
   const guideId =
     applyRules(VIOLENCE_RULES, sequence) ??
     detectCustody(sequence) ??
-    applyRules(INVESTIGATION_RULES, sequence);
+    applyRules(INVESTIGATION_RULES, sequence) ??
+    detectBySimilarity(sequence);
   return guideId === undefined ? undefined : findGuide(guideId);
 }

@@ -71,9 +71,9 @@ describe('findMatchingGuides', () => {
     expect(findMatchingGuides('Як оскаржити штраф?', ['8073-10:14-2'])[0]?.id).toBe('camera-fine');
   });
 
-  it('returns at most three distinct guides for any text', () => {
+  it('returns at most three distinct guides for any text', async () => {
     const question = fc.constantFrom(...GUIDES.flatMap((guide) => guide.questions));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fc.oneof(question, fc.string({ unit: 'binary' }))), (parts) => {
         const guides = findMatchingGuides(parts.join(' '));
         expect(new Set(guides).size).toBe(guides.length);
