@@ -72,7 +72,7 @@ test('acceptance 8: SOS opens the composer with the template and a map link, and
 
   for (const name of [/^Соломія/, /^Безоплатна правнича/, /^Поліція/]) await getButton(page, name).click();
   await expect.poll(() => openedUrls).toEqual(['tel:+380990000911', 'tel:0800213103', 'tel:102']);
-  await getButton(page, 'Мене затримала поліція').click();
+  await getButton(page, /^Мене затримала поліція/).click();
   await expect(getText(page, 'Просто зараз')).toBeVisible();
 });
 

@@ -12,9 +12,9 @@ export function AllGuidesRow(): ReactElement {
       icon="format-list-checks"
       title={t`Усі ситуації`}
       description={plural(guideCount, {
-        one: '# пам’ятка, що працює без інтернету',
-        few: '# пам’ятки, що працюють без інтернету',
-        other: '# пам’яток, що працюють без інтернету',
+        one: '# пам’ятка, працює офлайн',
+        few: '# пам’ятки, працюють офлайн',
+        other: '# пам’яток, працюють офлайн',
       })}
       onPress={() => navigation.navigate('GuideList')}
     />

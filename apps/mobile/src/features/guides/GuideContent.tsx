@@ -12,18 +12,27 @@ import { useGuideChanges } from './useGuideChanges';
 export const GuideContent = observer(function GuideContent({ guide }: { guide: Guide }): ReactElement {
   const changes = useGuideChanges();
   const { sources, immediateSteps } = guide;
-  const changedLabels = getGuideCitations(guide)
-    .filter((citation) => changes.isChanged(citation))
-    .map((citation) => citation.label)
-    .join(', ');
+  const isChanged = getGuideCitations(guide).some((citation) => changes.isChanged(citation));
   const phrases = guide.phrases.map((phrase) => ({ ...phrase, text: `«${phrase.text.replace(/\.$/, '')}»` }));
+  const phraseSection = (
+    <GuideSection
+      label={t`Що сказати`}
+      icon="message-outline"
+      items={phrases}
+      sources={sources}
+      variant="strong"
+    />
+  );
   return (
     <>
-      {changedLabels !== '' && (
+      <Text variant="title" role="heading">
+        {guide.title}
+      </Text>
+      {isChanged && (
         <Banner
           tone="caution"
           title={t`Закон змінився`}
-          message={t`Пам’ятку складено за іншою редакцією: ${changedLabels}. Звірте позначені пункти з чинним текстом і оновіть застосунок.`}
+          message={t`Пам’ятку складено за іншою редакцією. Звірте позначені пункти з чинним текстом.`}
         />
       )}
       <GuideSection
@@ -33,6 +42,7 @@ export const GuideContent = observer(function GuideContent({ guide }: { guide: G
         sources={sources}
         firstNumber={1}
       />
+      {guide.isUrgent && phraseSection}
       <GuideSection
         label={t`Головне`}
         icon="information-outline"
@@ -54,13 +64,7 @@ export const GuideContent = observer(function GuideContent({ guide }: { guide: G
         sources={sources}
         firstNumber={immediateSteps.length + 1}
       />
-      <GuideSection
-        label={t`Що сказати`}
-        icon="message-outline"
-        items={phrases}
-        sources={sources}
-        variant="strong"
-      />
+      {!guide.isUrgent && phraseSection}
       <GuideSection label={t`Що вони можуть`} icon="check" items={guide.permitted} sources={sources} />
       <GuideSection label={t`Чого вони не можуть`} icon="cancel" items={guide.prohibited} sources={sources} />
       <GuideSection

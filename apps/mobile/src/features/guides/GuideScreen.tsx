@@ -3,7 +3,6 @@ import { HOTLINES } from '@legal-rights/content/hotlines';
 import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useScreenTitle } from '../../navigation/useScreenTitle';
 import { Button, EmptyState, Screen } from '../../ui';
 import { useCallPhone } from '../hotlines/useCallPhone';
 import { GuideContent } from './GuideContent';
@@ -12,7 +11,6 @@ export function GuideScreen({ route }: StaticScreenProps<{ guideId: string }>): 
   const navigation = useNavigation();
   const callPhone = useCallPhone();
   const guide = findGuide(route.params.guideId);
-  useScreenTitle(guide?.title);
   if (!guide) {
     return (
       <Screen>

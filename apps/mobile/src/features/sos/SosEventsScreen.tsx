@@ -24,7 +24,7 @@ function EventRow({
       icon={icon}
       title={title}
       description={position ? formatPosition(position, time) : t`Без координат`}
-      detail={`${formatDate(createdAt)} ${timeFormat.format(time)} · ${recipients}`}
+      detail={`${formatDate(createdAt)} ${timeFormat.format(time)}\n${recipients}`}
       trailing={position && <Icon name="map-outline" />}
       onPress={position ? () => openUrl(getMapUrl(position)) : undefined}
     />
