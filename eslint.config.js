@@ -29,6 +29,15 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      // Tests are linted without types, so no-floating-promises does not cover this case.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise. Without await, a failing property does not fail its test.',
+        },
+      ],
       '@typescript-eslint/no-empty-object-type': [
         'error',
         { allowInterfaces: 'with-single-extends', allowWithName: '^Adapters$' },

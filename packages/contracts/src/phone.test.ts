@@ -20,9 +20,9 @@ it.each(['', '067 123', '06712345678', 'call 0671234567', '+999671234567'])('rej
   expect(normalizePhone(input)).toBeUndefined();
 });
 
-it('ignores separators at any index', () => {
+it('ignores separators at any index', async () => {
   const separators = fc.array(fc.constantFrom('', ' ', '-', '(', ')', '.'), { minLength: 12, maxLength: 12 });
-  fc.assert(
+  await fc.assert(
     fc.property(separators, (values) => {
       const input = [...'+48512345678'].map((character, index) => character + values[index]).join('');
       expect(normalizePhone(input)).toBe('+48512345678');

@@ -166,7 +166,7 @@ describe('provision hash', () => {
   });
 });
 
-it('recovers every article and paragraph, wherever history notes and blank lines stand', () => {
+it('recovers every article and paragraph, wherever history notes and blank lines stand', async () => {
   const sentence = fc.stringMatching(/^Слово( [а-я]{1,8}){1,6}\.$/);
   const noise = fc.constantFrom(
     '',
@@ -176,7 +176,7 @@ it('recovers every article and paragraph, wherever history notes and blank lines
     '\n{Із змінами,\n№ 2 від 01.01.2020}',
   );
   const articles = fc.array(fc.array(fc.tuple(sentence, noise), { minLength: 1 }), { minLength: 1 });
-  fc.assert(
+  await fc.assert(
     fc.property(articles, (bodies) => {
       const text = bodies
         .flatMap((body, index) => [`Стаття ${index + 1}. Назва`, ...body.map((line) => line.join(''))])

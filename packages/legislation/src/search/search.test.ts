@@ -85,9 +85,9 @@ describe('searchProvisions', () => {
   });
 });
 
-it('splitQuestion loses no character', () => {
+it('splitQuestion loses no character', async () => {
   const token = fc.constantFrom('слово ', 'кінець. ', 'чому? ', 'а'.repeat(300));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token, { maxLength: 200, size: 'max' }), (tokens) => {
       const { focus, background } = splitQuestion(tokens.join(''));
       expect(focus.length + background.join('').length).toBe(tokens.join('').length);

@@ -22,9 +22,9 @@ async function readAllPages(user, path, key) {
   return items;
 }
 
-it('creates well-formed single-line titles of at most 80 characters', () => {
+it('creates well-formed single-line titles of at most 80 characters', async () => {
   expect(createTitle('слово '.repeat(30))).toMatch(/ слово…$/);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary', minLength: 30, maxLength: 200, size: 'max' }), (text) => {
       const title = createTitle(text);
       return title.length <= 80 && title.isWellFormed() && !title.includes('\n');

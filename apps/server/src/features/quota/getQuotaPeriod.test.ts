@@ -16,8 +16,8 @@ it.each([
   expect(getQuotaPeriod(new Date(now))).toEqual({ periodMonth, resetsAt: new Date(resetsAt) });
 });
 
-it('resets at the next Kyiv midnight on the 1st', () => {
-  fc.assert(
+it('resets at the next Kyiv midnight on the 1st', async () => {
+  await fc.assert(
     fc.property(
       fc.date({ min: new Date('2025-01-01'), max: new Date('2040-01-01'), noInvalidDate: true }),
       (now) => {
