@@ -59,8 +59,8 @@ it('splits a long recording inside a pause', () => {
   expect(splitSpeech(audio).map(getDuration)).toEqual([expect.closeTo(19.4, 0), expect.closeTo(21.2, 0)]);
 });
 
-it('keeps every sample of continuous speech, in order, in segments of at most 28 s', () => {
-  fc.assert(
+it('keeps every sample of continuous speech, in order, in segments of at most 28 s', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 10, max: 1209 }), (deciseconds) => {
       const audio = synthesizeAudio([[getVoiceSample, deciseconds / 10]]);
       const segments = splitSpeech(audio);
