@@ -23,20 +23,10 @@ interface Props {
   conversation: Conversation | undefined;
 }
 
-function QuestionAnswerCard({ questionAnswer, disclaimer }: DocumentAnalysis): ReactElement | null {
-  if (!questionAnswer) return null;
-  const { blocks } = parseAnswer({
-    text: `${questionAnswer}\n\n${disclaimer}`,
-    immediateSteps: [],
-    citations: [],
-  });
-  return (
-    <FolderCard label={t`Відповідь`}>
-      {blocks.map((lines, index) => (
-        <AnswerBlock key={index} lines={lines} />
-      ))}
-    </FolderCard>
-  );
+/** Renders text in the format of an answer, whose first sentence is emphasised. */
+function AnswerBlocks({ text, disclaimer }: { text: string; disclaimer: string }): ReactElement[] {
+  const { blocks } = parseAnswer({ text: `${text}\n\n${disclaimer}`, immediateSteps: [], citations: [] });
+  return blocks.map((lines, index) => <AnswerBlock key={index} lines={lines} />);
 }
 
 function ListCard({
@@ -61,13 +51,18 @@ function ListCard({
 
 /** The first answer of a `document` conversation. */
 export function AnalysisView({ answer, analysis, conversation }: Props): ReactElement {
+  const { questionAnswer, signingCaution, disclaimer } = analysis;
   return (
     <Column gap="lg">
       <CorrectionBanner correction={answer.correction} />
       <SummaryCard analysis={analysis} documentId={conversation?.documentId} />
-      <QuestionAnswerCard {...analysis} />
+      {questionAnswer !== undefined && (
+        <FolderCard label={t`Відповідь`}>
+          <AnswerBlocks text={questionAnswer} disclaimer={disclaimer} />
+        </FolderCard>
+      )}
       <FolderCard label={t`Чи підписувати?`} icon="draw-pen" tone="caution">
-        <Text selectable>{analysis.signingCaution}</Text>
+        <AnswerBlocks text={signingCaution} disclaimer={disclaimer} />
       </FolderCard>
       <RiskyClausesCard clauses={analysis.riskyClauses} />
       <DeadlinesCard analysis={analysis} />
@@ -81,7 +76,7 @@ export function AnalysisView({ answer, analysis, conversation }: Props): ReactEl
       <FolderCard label={t`Джерела`} isPadded={false}>
         <Column gap="sm" style={styles.sources}>
           <CitationChips citations={analysis.citations} />
-          <Text variant="secondary">{analysis.disclaimer}</Text>
+          <Text variant="secondary">{disclaimer}</Text>
         </Column>
         <HotlineRow hotlineId="legal_aid" />
         <FindLawyerRow category={conversation?.category} />

@@ -52,7 +52,6 @@ export const CameraPanel = observer(function CameraPanel({
       />
       <Column isFlexible>
         <Button
-          icon="camera-outline"
           label={t`Зняти сторінку ${pageNumber}`}
           isDisabled={!isReady}
           isLoading={isCapturing}
@@ -106,7 +105,7 @@ const styles = StyleSheet.create({
     margin: SPACING.md,
     borderWidth: 2,
     borderRadius: RADIUS,
-    borderColor: DARK_COLORS.text,
+    borderColor: DARK_COLORS.primary,
     pointerEvents: 'none',
   },
 });

@@ -23,7 +23,6 @@ export function DeadlinesCard({
               </Text>
             )}
             <Text selectable>{description}</Text>
-            {/* A description can hold names and sums, which a notification would show on the lock screen. */}
             {date !== undefined && date !== deadlines[index + 1]?.date && (
               <SaveReminderButton title={title} dueDate={date} />
             )}

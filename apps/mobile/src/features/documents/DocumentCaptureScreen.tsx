@@ -44,7 +44,7 @@ export const DocumentCaptureScreen = observer(function DocumentCaptureScreen(): 
         <EmptyState
           icon="camera-outline"
           title={t`Дізнайтеся, що підписуєте`}
-          message={t`Повістка, постанова, протокол чи договір — до ${MAX_PAGE_COUNT} сторінок. Пояснимо обов’язки, строки й ризиковані пункти.`}
+          message={t`Повістка, постанова, протокол чи договір обсягом до ${MAX_PAGE_COUNT} сторінок. Пояснимо обов’язки, строки й ризиковані пункти.`}
         />
       </Screen>
     );

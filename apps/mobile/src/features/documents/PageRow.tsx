@@ -29,7 +29,7 @@ export function PageRow({ page, index, pageCount }: Props): ReactElement {
         >
           <PageThumbnail page={page} />
         </TouchableRipple>
-        <Column isFlexible>
+        <Column isFlexible gap="xs">
           <Text variant="strong" color={page.isUnclear ? 'dangerText' : 'text'} style={styles.title}>
             {page.isUnclear ? t`Сторінка ${pageNumber} · нечітка` : t`Сторінка ${pageNumber}`}
           </Text>

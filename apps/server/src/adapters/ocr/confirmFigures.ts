@@ -14,6 +14,7 @@ const PRINT_DISTORTIONS = [
 /** Undoes the usual slant of handwriting. */
 const HANDWRITING_DISTORTION = { stretch: 1, shear: 0.2 };
 /** A wider box holds more characters than were read: every reading can merge a tightly set 11 into 1. */
+// `%` and `№` count as two characters.
 const MAX_CHARACTER_ASPECT_RATIO = 0.95;
 
 export type RegionReader = (regions: BoundingBox[], distortion: Distortion) => Promise<RecognizedWord[][]>;
@@ -66,7 +67,8 @@ function findConsensus({ word, readings }: FigureCandidate): RecognizedWord | un
   return readings
     .filter(
       ({ text }) =>
-        word.right - word.left < text.length * MAX_CHARACTER_ASPECT_RATIO * (word.bottom - word.top),
+        word.right - word.left <
+        text.replace(/[%№]/g, '00').length * MAX_CHARACTER_ASPECT_RATIO * (word.bottom - word.top),
     )
     .filter(
       (reading) =>

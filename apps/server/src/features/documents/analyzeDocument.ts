@@ -48,7 +48,7 @@ export async function analyzeDocument(
     signingCaution:
       findings.riskyClauses.length > 0
         ? `${RISK_WARNING} ${signingCaution}`
-        : `${signingCaution} ${NO_RISK_WARNING}`,
+        : `${signingCaution}\n${NO_RISK_WARNING}`,
     notices: listNotices(document.text, partlyLegiblePageNumbers),
     disclaimer: analyzer.disclaimer,
   };

@@ -20,6 +20,7 @@ function transcribeWord(word: RecognizedWord, index: number): string {
   const { text, confidence } = word;
   if (confidence < MIN_WORD_CONFIDENCE && isFigure(word, index))
     return text.replace(/[^«("].*?(?=[»)",.;:]*$)/, ILLEGIBLE_MARK);
+  if (index === 0 && /^З\.(?:\d+\.)*$/.test(text)) return text.replace('З', '3');
   // Short Ukrainian words such as «не», «на» and «за» can be read in Latin letters or with a 3.
   if (/^(?:[aioyc]|H[ae]|[Tt]a)$/.test(text)) return replaceLatinHomoglyphs(text.toUpperCase()).toLowerCase();
   return text
