@@ -15,6 +15,7 @@ import { respondWithError } from './respondWithError.ts';
 const DEFAULT_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'Cross-Origin-Resource-Policy': 'same-site',
 };
 
 export function createApp(context: ServerContext, features: Feature[]): Hono {
@@ -22,7 +23,7 @@ export function createApp(context: ServerContext, features: Feature[]): Hono {
   app.onError(respondWithError);
   app.notFound((http) => respondWithError(new ApiError('not_found', 'The route does not exist'), http));
   app.use(logRequests(context.logger));
-  app.use(secureHeaders({ crossOriginResourcePolicy: 'same-site', xFrameOptions: 'DENY' }));
+  app.use(secureHeaders({ crossOriginResourcePolicy: false, xFrameOptions: 'DENY' }));
   app.use(async (http, next) => {
     await next();
     for (const [name, value] of Object.entries(DEFAULT_HEADERS)) {
