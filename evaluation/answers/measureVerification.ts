@@ -1,6 +1,7 @@
 import { getGuideItems, GUIDES } from '@legal-rights/content/guides';
 import { extractClaimedFigures } from '@legal-rights/legislation/figures';
 import type { LegislationIndex } from '@legal-rights/legislation/search';
+import { findLinkedPassages } from '../../apps/server/src/features/answers/passages/findLinkedPassages.ts';
 import { createPassage, type Passage } from '../../apps/server/src/features/answers/passages/passage.ts';
 import { verifyAnswer } from '../../apps/server/src/features/answers/verification/verifyAnswer.ts';
 import type { EvaluationContext } from '../evaluationContext.ts';
@@ -20,7 +21,7 @@ function isRejected(index: LegislationIndex, { text, passages }: Statement): boo
   const evidence = {
     index,
     request,
-    passages,
+    passages: passages.flatMap((passage) => [passage, ...findLinkedPassages(index, [], passage)]),
     question: '',
     previousQuestions: [],
     results: [],

@@ -52,6 +52,10 @@ it.each([
   });
 });
 
+it('refuses a creative request that uses legal words', async () => {
+  expect((await askQuestion('Напиши вірш про штраф за неявку за повісткою')).outcome).toBe('off_topic');
+});
+
 it('names an area of law that the corpus lacks, with the ways to get help', async () => {
   const { outcome, text } = await askQuestion('Скільки коштує розмитнити причіп?');
   expect(outcome).toBe('not_covered');

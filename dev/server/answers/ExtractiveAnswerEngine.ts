@@ -30,8 +30,7 @@ import { quoteDocument } from './quoteDocument.ts';
 
 const QUOTE_LENGTH = 500;
 const MAX_QUOTED_PARAGRAPH_LENGTH = 900;
-const WEAK_MATCH_NOTICE =
-  'Точної відповіді не знайшлося. Нижче – найближчі норми: перевірте, чи вони про вашу ситуацію.';
+const WEAK_MATCH_NOTICE = 'Ось найближчі норми. Збіг неточний, тож перевірте, чи вони про вашу ситуацію.';
 
 async function quotePassage(passage: Passage, question: string): Promise<string> {
   const paragraphIndexes = await selectParagraphs(
@@ -50,11 +49,14 @@ async function renderPassages(passages: readonly Passage[], { index, question }:
   const [lead, ...others] = passages;
   if (!lead) return '';
   const leadQuote = await quotePassage(lead, question);
+  const items = others.flatMap((passage) => [
+    ...(passage.summary
+      ? [`${passage.summary.replace(/\.$/, '')} (${passage.provision.citationLabel}).`]
+      : []),
+    ...computeSums(index, [lead, passage]),
+  ]);
   const relatedRules = formatList('Також варто знати', [
-    ...others.flatMap(({ summary, provision }) =>
-      summary ? [`${summary.replace(/\.$/, '')} (${provision.citationLabel}).`] : [],
-    ),
-    ...computeSums(index, passages),
+    ...new Set([...computeSums(index, [lead]), ...items, ...computeSums(index, passages)]),
   ]);
   return joinBlocks([
     ...(lead.summary ? [lead.summary, relatedRules, leadQuote] : [leadQuote, relatedRules]),

@@ -1,3 +1,4 @@
+import { GUIDES } from '@legal-rights/content/guides';
 import { MAX_CITATION_COUNT } from '../../../apps/server/src/features/answers/evidence.ts';
 import { isFineDiscount } from '../../../apps/server/src/features/answers/passages/computeSums.ts';
 import {
@@ -7,28 +8,38 @@ import {
 } from '../../../apps/server/src/features/answers/passages/passage.ts';
 
 const MAX_PASSAGE_COUNT = 5;
-const MAX_PROVISION_SCORE_GAP = 5;
-/** For a second rule of a provision that is already shown. */
-const MAX_RULE_SCORE_GAP = 2;
+const MAX_SCORE_GAP = 2;
+const MAX_RELATED_SCORE_GAP = 5;
+
+function isRelated(passage: Passage, other: Passage): boolean {
+  return (
+    passage.provision.actId === other.provision.actId ||
+    isLinkedTo(passage, other) ||
+    isLinkedTo(other, passage) ||
+    GUIDES.some(({ sources }) => passage.provision.id in sources && other.provision.id in sources)
+  );
+}
+
+function findCloseMatches(lead: Passage, passages: readonly Passage[]): Passage[] {
+  const bestScore = Math.max(...passages.map(({ score }) => score));
+  const matches = passages.filter((passage) => {
+    const isFirstRule = passages.find(({ provision }) => provision.id === passage.provision.id) === passage;
+    const maxGap = isFirstRule && isRelated(lead, passage) ? MAX_RELATED_SCORE_GAP : MAX_SCORE_GAP;
+    return passage.origin === 'reference' || bestScore - passage.score <= maxGap;
+  });
+  return passages.filter((passage) =>
+    matches.some((match) => match === passage || isOverriddenBy(match, passage)),
+  );
+}
 
 /** Chooses what to show of the passages that a model would have received: the first, close matches and links. */
 export function choosePassages(passages: readonly Passage[]): Passage[] {
   const [lead] = passages;
   if (!lead) return [];
-  const bestScore = Math.max(...passages.map(({ score }) => score));
-  const isMatch = (passage: Passage): boolean => {
-    const isFirstRule = passages.find(({ provision }) => provision.id === passage.provision.id) === passage;
-    return (
-      passage.origin === 'reference' ||
-      bestScore - passage.score <= (isFirstRule ? MAX_PROVISION_SCORE_GAP : MAX_RULE_SCORE_GAP)
-    );
-  };
-  const matches = passages.filter(
-    (passage) =>
-      isMatch(passage) || passages.some((other) => isMatch(other) && isOverriddenBy(other, passage)),
-  );
   const links = passages.filter((passage) => isLinkedTo(lead, passage));
-  const candidates = [...new Set([lead, ...links.filter(isFineDiscount), ...matches, ...links])].filter(
+  const candidates = [
+    ...new Set([lead, ...links.filter(isFineDiscount), ...findCloseMatches(lead, passages), ...links]),
+  ].filter(
     (passage) =>
       (passage === lead || passage.origin === 'reference' || passage.summary !== undefined) &&
       // A peacetime penalty beside today's penalty of the same article only confuses.

@@ -48,7 +48,9 @@ const CUSTODY_RULES: Rule[] = [
   ['taken-to-tcc', words.RECRUITMENT_OFFICE, COERCION],
   ['taken-to-tcc', matchNear(COERCION, words.VAN)],
   ['taken-to-tcc', COERCION, matchWords('[ву] (піксел|камуфляж)*')],
+  ['taken-to-tcc', matchNear(words.FORCED_TRANSPORT, matchWords('на (влк|ввк|полігон)')), words.BY_FORCE],
   ['detention', words.CUSTODY],
+  ['detention', SPEAKER_COERCION, matchWords('без (протокол|адвокат)*')],
   ['detention', matchSequence(matchAny(SPEAKER_COERCION, RELATIVE_COERCION), matchWords('[зс] в?улиці'))],
   ['detention', matchSequence(words.OFFICER, words.CONFINEMENT)],
   ['detention', matchNear(COERCION, words.POLICE_STATION)],
@@ -92,6 +94,7 @@ const INVESTIGATION_RULES: Rule[] = [
     words.OFFICER,
     matchSequence(matchWords('огля*, осм[оа]тр*, винос*, вилуч*, изыма*'), words.HOME),
   ],
+  ['home-search', matchWords('(прийшли|приїхали) з ухвалою')],
   ['interrogation', words.INTERROGATION],
   ['interrogation', matchAny(words.OFFICER, words.POLICE_STATION), words.CONFESSION],
 ];

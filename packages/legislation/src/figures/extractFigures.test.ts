@@ -72,13 +72,13 @@ it.each([
   expect(describeFigures(text)).toBe(expected);
 });
 
-it('reads any spelled number in either case, with any apostrophe and letter case', () => {
+it('reads any spelled number in either case, with any apostrophe and letter case', async () => {
   const arbitraries = [
     fc.integer({ min: 1, max: 999_999 }),
     fc.constantFrom(...Object.values(SPELLINGS)),
     fc.constantFrom('’', "'", 'ʼ', '`'),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(...arbitraries, (value, spelling, apostrophe) => {
       const numeral = spellNumber(value, spelling)
         .replaceAll('’', apostrophe)
@@ -89,8 +89,8 @@ it('reads any spelled number in either case, with any apostrophe and letter case
   );
 });
 
-it('reads a sum as the Ukrainian locale formats it', () => {
-  fc.assert(
+it('reads a sum as the Ukrainian locale formats it', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 1e10 }), (kopecks) => {
       expect(describeFigures(`${(kopecks / 100).toLocaleString('uk')} грн`)).toBe(`${kopecks / 100} hryvnia`);
     }),
@@ -98,12 +98,12 @@ it('reads a sum as the Ukrainian locale formats it', () => {
   );
 });
 
-it('returns finite values and exact offsets for any sequence of tokens', () => {
+it('returns finite values and exact offsets for any sequence of tokens', async () => {
   const token = fc.oneof(
     fc.string({ unit: 'grapheme', maxLength: 3 }),
     fc.constantFrom(...'0 1/0 двох сто тисяч пів до - ( ) цілих третіх днів року'.split(' ')),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token), (tokens) => {
       const text = tokens.join(' ');
       const invalidFigures = extractFigures(text).filter(

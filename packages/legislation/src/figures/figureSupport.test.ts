@@ -36,8 +36,8 @@ it('converts a fine to hryvnias and leaves a qualifying threshold', () => {
   expect(annotateFines(`${FINE}, ${THRESHOLD}.`)).toBe(`${FINE} [1 700–5 100 грн], ${THRESHOLD}.`);
 });
 
-it('accepts a fine in hryvnias only at 17 per tax-free minimum', () => {
-  fc.assert(
+it('accepts a fine in hryvnias only at 17 per tax-free minimum', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: -3, max: 3 }), (unitCount, error) => {
       const figures = findUnsupportedFigures(`${unitCount * 17 + error} грн`, [
         `штраф ${unitCount} неоподатковуваних мінімумів`,

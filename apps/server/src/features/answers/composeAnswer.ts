@@ -1,5 +1,4 @@
 import { getCatalogAct } from '@legal-rights/content/acts';
-import { findMatchingGuides, findUrgentGuide, getImmediateSteps } from '@legal-rights/content/guides';
 import type { Category } from '@legal-rights/contracts/category';
 import type { Citation } from '@legal-rights/contracts/legislation';
 import type { Answer } from '@legal-rights/contracts/questions';
@@ -8,6 +7,7 @@ import { formatList, joinBlocks } from './answerText.ts';
 import { getCitedPassages, type Draft, type Evidence } from './evidence.ts';
 import { describeFalseReference, describeMissingCoverage, OFF_TOPIC_TEXT } from './outcomes/refusalTexts.ts';
 import { getNoteTexts, getSourceTexts, type Passage } from './passages/passage.ts';
+import { selectGuides } from './selectGuides.ts';
 
 const MARTIAL_LAW_NOTE =
   'Тут враховано правила воєнного стану та мобілізації. Вони часто змінюються, а в мирний час можуть бути іншими.';
@@ -67,12 +67,10 @@ export function composeAnswer(draft: Draft, evidence: Evidence, disclaimer: stri
   const { question, falseReferences } = evidence;
   const passages = findUsedPassages(draft, evidence);
   const citations = createCitations(passages);
-  const urgentGuide = findUrgentGuide(question);
-  const immediateSteps = urgentGuide ? getImmediateSteps(urgentGuide) : [];
+  const { guideIds, immediateSteps } = selectGuides(question, draft.provisionIds);
   // A person in danger is never told that the question is off topic.
-  const outcome = urgentGuide && draft.outcome === 'off_topic' ? 'not_covered' : draft.outcome;
+  const outcome = immediateSteps.length > 0 && draft.outcome === 'off_topic' ? 'not_covered' : draft.outcome;
   const refusalText = outcome === 'not_covered' ? describeMissingCoverage(evidence) : OFF_TOPIC_TEXT;
-  const guides = outcome === 'off_topic' ? [] : findMatchingGuides(question, draft.provisionIds);
   return {
     text: joinBlocks([
       [...new Set(falseReferences.map(describeFalseReference))].join(' '),
@@ -88,7 +86,7 @@ export function composeAnswer(draft: Draft, evidence: Evidence, disclaimer: stri
     citations,
     immediateSteps,
     outcome,
-    guideIds: guides.map(({ id }) => id),
+    guideIds,
     category: getCategory(passages, evidence),
   };
 }

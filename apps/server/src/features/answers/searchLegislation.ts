@@ -3,6 +3,7 @@ import {
   findActMentions,
   type LegislationIndex,
   type ProvisionReference,
+  type Rule,
   type SearchQuery,
   type SearchResponse,
 } from '@legal-rights/legislation/search';
@@ -18,6 +19,13 @@ function hasOwnSubject(text: string): boolean {
     text,
   );
   return !extractWords(remainder).every((word) => GENERIC_WORD.test(word));
+}
+
+/** Keeps one rule per part, so that an overview is not three readings of the first part. */
+function getDistinctRules(rules: readonly Rule[]): Rule[] {
+  return [...Map.groupBy(rules, (rule) => rule.paragraphIndexes.at(-1) ?? rule).values()].flatMap((group) =>
+    group.slice(0, 1),
+  );
 }
 
 /** A question that only names provisions gets those provisions, each from its first rule, and no lookalikes. */
@@ -36,7 +44,7 @@ export async function searchLegislation(
     .filter(({ origin }) => origin === 'reference')
     .map((result) => ({
       ...result,
-      rules: result.provision.rules.map((rule) => ({ ...rule, score: result.score })),
+      rules: getDistinctRules(result.provision.rules).map((rule) => ({ ...rule, score: result.score })),
     }));
   return { ...response, results };
 }

@@ -1,4 +1,4 @@
-import { findUrgentGuide } from '@legal-rights/content/guides';
+import { findMatchingGuides, findUrgentGuide } from '@legal-rights/content/guides';
 import type { Outcome } from '@legal-rights/contracts/messages';
 import type { Evidence } from '../evidence.ts';
 import { classifyTopic } from '../topics/classifyTopic.ts';
@@ -11,10 +11,10 @@ export interface OutcomePrediction {
 }
 
 // Calibrated on evaluation/data/tuning-questions.jsonl and tuning-outcomes.jsonl.
-const SCORES = { min: 8, weak: 11, typical: 14, max: 22 };
+const SCORES = { min: 8, weak: 12.5, typical: 14, max: 22 };
 const SCORE_WEIGHT = 0.2;
-const OFF_TOPIC_LOGITS = { possible: -0.5, probable: 0.4, certain: 2.5 };
-const UNCOVERED_LOGITS = { possible: -0.5, probable: 1, certain: 3 };
+const OFF_TOPIC_LOGITS = { possible: -0.2, probable: 0.4, certain: 2.5 };
+const UNCOVERED_LOGITS = { possible: -0.2, probable: 1, certain: 3 };
 /** The words alone are a weaker signal, and a follow-up such as «а вночі?» has no topic of its own. */
 const LEXICAL_MARGIN = 1.3;
 const FOLLOW_UP_MARGIN = 1;
@@ -41,10 +41,13 @@ export function predictOutcome(evidence: Evidence): OutcomePrediction {
     if (findUncoveredArea(evidence)) return refuse('not_covered', uncovered > UNCOVERED_LOGITS.certain);
     if (uncovered > UNCOVERED_LOGITS.probable) return refuse('not_covered', false);
   }
-  if (passages.length === 0) return refuse('not_covered', true);
+  const [lead] = passages;
+  if (!lead) return refuse('not_covered', true);
+  const isCloseMatch =
+    score >= SCORES.weak ||
+    findMatchingGuides(question).some((guide) => guide.provisionIds.includes(lead.provision.id));
   return {
     outcome: 'answered',
-    isCertain:
-      score >= SCORES.weak && offTopic < OFF_TOPIC_LOGITS.possible && uncovered < UNCOVERED_LOGITS.possible,
+    isCertain: isCloseMatch && offTopic < OFF_TOPIC_LOGITS.possible && uncovered < UNCOVERED_LOGITS.possible,
   };
 }

@@ -19,8 +19,11 @@ function computeDiscountedFines(passages: readonly Passage[]): string[] {
   const discounts = passages.filter(isFineDiscount);
   return passages.flatMap((passage) => {
     const [fine] = findHryvniaFigures(/штраф.*/.exec(passage.summary ?? '')?.[0] ?? '');
-    if (!fine || !discounts.some((discount) => isLinkedTo(passage, discount))) return [];
-    return [`50% від штрафу ${formatAmount(fine.value)} грн – це ${formatAmount(fine.value / 2)} грн.`];
+    const discount = discounts.find((candidate) => isLinkedTo(passage, candidate));
+    if (!fine || !discount) return [];
+    return [
+      `50% від штрафу ${formatAmount(fine.value)} грн – це ${formatAmount(fine.value / 2)} грн (за умов ${discount.provision.citationLabel}).`,
+    ];
   });
 }
 

@@ -1,4 +1,5 @@
-import type { LegislationIndex, Rule, SearchResult } from '@legal-rights/legislation/search';
+import type { LegislationIndex, SearchResult } from '@legal-rights/legislation/search';
+import { findLinkedPassages } from './findLinkedPassages.ts';
 import { createPassage, isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
 
 const MAX_RULES_PER_PROVISION = 3;
@@ -24,31 +25,6 @@ function splitResult({ provision, rules, paragraphIndexes, score, origin }: Sear
   return [...(isAnnotated ? [] : [{ provision, paragraphIndexes, score, origin }]), ...passages]
     .filter((passage) => origin === 'reference' || passage.score >= score - MAX_RULE_SCORE_GAP)
     .slice(0, MAX_RULES_PER_PROVISION);
-}
-
-function resolveLink(
-  index: LegislationIndex,
-  results: readonly SearchResult[],
-  source: Passage,
-  { provisionId, paragraphIndex }: Rule['links'][number],
-): Passage[] {
-  const provision = index.getProvision(provisionId);
-  if (provision?.status !== 'in_force') return [];
-  const rankedRules: Rule[] =
-    results.find((result) => result.provision.id === provisionId)?.rules ??
-    provision.rules.toSorted((left, right) => Number(right.isCore ?? 0) - Number(left.isCore ?? 0));
-  const rules = rankedRules.filter(
-    ({ paragraphIndexes }) =>
-      paragraphIndex === undefined ||
-      paragraphIndexes.length === 0 ||
-      paragraphIndexes.includes(paragraphIndex),
-  );
-  const rule =
-    rules.find(({ period }) => source.rule?.period === 'peacetime' && period === 'wartime') ?? rules[0];
-  const passage = createPassage(provision, rule);
-  return [
-    rule || paragraphIndex === undefined ? passage : { ...passage, paragraphIndexes: [paragraphIndex] },
-  ];
 }
 
 /** Keeps the first position and the best score of a rule that was reached twice. */
@@ -87,8 +63,7 @@ export function rankPassages(
   results: readonly SearchResult[],
   question: string,
 ): Passage[] {
-  const followLinks = (passage: Passage): Passage[] =>
-    (passage.rule?.links ?? []).flatMap((link) => resolveLink(index, results, passage, link));
+  const followLinks = (passage: Passage): Passage[] => findLinkedPassages(index, results, passage);
   const matches = results.flatMap(splitResult).sort(compareMatches);
   const passages = removeDuplicates(
     matches.toSpliced(2 * LINK_SOURCE_COUNT, 0, ...matches.slice(0, LINK_SOURCE_COUNT).flatMap(followLinks)),
