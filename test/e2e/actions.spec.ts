@@ -2,6 +2,7 @@ import { findDraft } from '@legal-rights/content/drafts';
 import { readFile } from 'node:fs/promises';
 import { createDraftValues } from '../support/draftValues.ts';
 import { readDocxText } from '../support/readDocxText.ts';
+import { analyzeDocument } from './support/documents.ts';
 import {
   askQuestion,
   checkScreen,
@@ -34,6 +35,47 @@ async function downloadDraft(page) {
   await getButton(page, 'Зберегти чи надіслати DOCX').click();
   return readDocxText(await readFile(await (await download).path()));
 }
+
+test('reminder: a photo of a traffic fine leads to the last day, a reminder and the appeal', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  await signIn({ plan: 'pro' });
+  await page.goto('/');
+  await analyzeDocument(page, server, 'traffic_fine');
+  await getButton(page, /Скарга на штраф за ПДР/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'document-actions');
+  await getButton(page, /Оскаржити штраф поліції.*15\.01\.2027/).click();
+  await expect(getResult(page, '15 січня 2027 року')).toBeVisible();
+  await expect(getText(page, 'Залишилося 7 днів')).toBeVisible();
+
+  await getButton(page, 'Нагадати мені').click();
+  await expect
+    .poll(() => page.evaluate(() => window.scheduledNotifications.map(({ time }) => time.getUTCDate())))
+    .toEqual([8, 12, 14, 15]);
+  await saveScreenshot(page, 'deadline-saved');
+
+  await getButton(page, /Скарга на штраф за ПДР/).click();
+  await page.getByRole('radio', { name: 'Вручили' }).click();
+  await getInput(page, 'Дата вручення').fill('5.1.27');
+  await saveScreenshot(page, 'draft-prefilled');
+  await page.getByRole('checkbox', { name: 'Порушення не було' }).click();
+  await getInput(page, 'Що сталося').fill('Знака обмеження швидкості на цій ділянці немає.');
+  await saveScreenshot(page, 'draft-grounds');
+  await getInput(page, 'Вищий орган поліції').fill('Вигаданий департамент');
+  await getInput(page, 'Прізвище').fill('Мрійник Левко Гнатович');
+  await getInput(page, 'Адреса проживання').fill('м. Прикладів, вул. Вигадана, 1');
+  await getInput(page, 'Телефон').fill('0670000000');
+  await getButton(page, 'Переглянути документ').click();
+  const text = await downloadDraft(page);
+  expect(text).toContain('Управління патрульної поліції в Казковій області');
+  expect(text).toMatch(/№ 7654320 від 5 січня 2027 року.*ч\. 1 ст\. 122.*340 грн.*Знака обмеження/s);
+
+  await page.goto('/');
+  await expect(getButton(page, /Оскаржити штраф поліції.*15\.01\.2027/)).toBeVisible();
+  await checkScreen(page, 'home-reminder');
+});
 
 test('calculates a deadline and keeps it without an account or a connection', async ({ page, server }) => {
   await disconnectServer(page, server);

@@ -38,9 +38,9 @@ describe.each(['UTC', 'Europe/Kyiv', 'America/Santiago', 'Pacific/Auckland'])(
       ]);
     });
 
-    it('adds and counts whole days across daylight saving changes', () => {
+    it('adds and counts whole days across daylight saving changes', async () => {
       vi.stubEnv('TZ', timeZone);
-      fc.assert(
+      await fc.assert(
         fc.property(dates, fc.integer({ min: -400, max: 400 }), (date, count) => {
           const expectedDate = new Date(Date.parse(date) + count * DAY_MS).toISOString().slice(0, 10);
           expect(addPeriod(date, { count, unit: 'day' })).toBe(expectedDate);
@@ -101,13 +101,13 @@ it.each([
   expect(checkTypedDate(text, TODAY, { earliestDate: '2026-01-01' })).toEqual({ errorCode });
 });
 
-it('parses every date in numeric, Ukrainian and Russian spelling', () => {
+it('parses every date in numeric, Ukrainian and Russian spelling', async () => {
   const formats = ['uk', 'ru'].flatMap((locale) =>
     (['long', 'medium'] as const).map(
       (dateStyle) => new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' }),
     ),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(dates, (date) => {
       for (const text of [
         date,
@@ -122,11 +122,11 @@ it('parses every date in numeric, Ukrainian and Russian spelling', () => {
   );
 });
 
-it('returns an existing date or an error code for any text', () => {
+it('returns an existing date or an error code for any text', async () => {
   const texts = fc.array(fc.oneof(fc.nat(40), fc.nat(3000), fc.constantFrom('лютого', 'р'), fc.string()), {
     maxLength: 4,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(texts, (tokens) => {
       const { date, errorCode } = parseTypedDate(tokens.join('.'), TODAY);
       if (date) expect(new Date(date).toISOString().slice(0, 10)).toBe(date);

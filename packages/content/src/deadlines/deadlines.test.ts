@@ -66,8 +66,8 @@ it.each([
   expect(calculateDeadline(getDeadline(deadlineId), startDate).lastDate).toBe(expectedDate);
 });
 
-it('postpones the last day only from a weekend, only where the code says so, and explains every weekend', () => {
-  fc.assert(
+it('postpones the last day only from a weekend, only where the code says so, and explains every weekend', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(...DEADLINES), dates, (deadline, startDate) => {
       const endDate = addPeriod(startDate, deadline.period);
       const { lastDate, weekendNote } = calculateDeadline(deadline, startDate);
@@ -79,8 +79,8 @@ it('postpones the last day only from a weekend, only where the code says so, and
   );
 });
 
-it('never gives a later last day for an earlier start, which makes a prefilled document date safe', () => {
-  fc.assert(
+it('never gives a later last day for an earlier start, which makes a prefilled document date safe', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(...DEADLINES), dates, fc.nat(5), (deadline, startDate, delayDays) => {
       const { lastDate } = calculateDeadline(deadline, startDate);
       const delayedDate = calculateDeadline(deadline, addDays(startDate, delayDays)).lastDate;
@@ -90,8 +90,8 @@ it('never gives a later last day for an earlier start, which makes a prefilled d
   );
 });
 
-it('ends a period in working days on the last of exactly that many weekdays', () => {
-  fc.assert(
+it('ends a period in working days on the last of exactly that many weekdays', async () => {
+  await fc.assert(
     fc.property(dates, (startDate) => {
       const weekdays = [1, 2, 3, 4, 5]
         .map((count) => addDays(startDate, count))

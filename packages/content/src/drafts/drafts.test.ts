@@ -66,7 +66,7 @@ describe.each(DRAFTS)('$id', (draft) => {
     }
   });
 
-  it('renders any combination of answers without a placeholder, an empty list or doubled punctuation', () => {
+  it('renders any combination of answers without a placeholder, an empty list or doubled punctuation', async () => {
     const valueSets = fc.constantFrom('2027-01-17', '2026-06-01').chain((eventDate) => {
       const sampleValues = createDraftValues(draft, eventDate);
       return fc.record(
@@ -75,7 +75,7 @@ describe.each(DRAFTS)('$id', (draft) => {
         ),
       );
     });
-    fc.assert(
+    await fc.assert(
       fc.property(valueSets, (typedValues) => {
         const values = castValues(draft, { ...typedValues });
         const { paragraphs } = renderDraft(draft, values, TODAY);

@@ -1,5 +1,6 @@
 import { addPeriod, checkTypedDate, formatNumericDate } from '@legal-rights/content/dates';
 import { getStartDate, type Deadline } from '@legal-rights/content/deadlines';
+import { renderFines } from '@legal-rights/content/fines';
 import { t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -73,7 +74,7 @@ export function DeadlineCalculator({
       {startDate ? (
         <DeadlineResult deadline={deadline} startDate={startDate} />
       ) : (
-        caution && <Banner tone="caution" message={caution.text} />
+        caution && <Banner tone="caution" message={renderFines(caution.text)} />
       )}
       <DeadlineDrafts deadline={deadline} startDate={startDate} facts={prefill.facts} />
       <RuleCard label={t`Правило`} citations={citations}>

@@ -1,5 +1,6 @@
 import { formatLongDate, formatWeekday, type CalendarDate } from '@legal-rights/content/dates';
 import { calculateDeadline, type Deadline } from '@legal-rights/content/deadlines';
+import { renderFines } from '@legal-rights/content/fines';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Banner, Column, FolderCard, Text } from '../../ui';
@@ -40,7 +41,7 @@ export function DeadlineResult({
         calculation={{ deadlineId: deadline.id, startDate }}
         variant="primary"
       />
-      {notes !== '' && <Banner tone="caution" icon="information-outline" message={notes} />}
+      {notes !== '' && <Banner tone="caution" icon="information-outline" message={renderFines(notes)} />}
       {lastDate < today && <RuleText title={t`Що робити тепер`} rule={deadline.afterExpiry} />}
     </FolderCard>
   );

@@ -1,4 +1,5 @@
 import { getFormState, type Draft, type DraftValues } from '@legal-rights/content/drafts';
+import { renderFines } from '@legal-rights/content/fines';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ComponentRef, type ReactElement } from 'react';
@@ -46,8 +47,8 @@ export function DraftForm({
           <Text variant="title" role="heading">
             {draft.title}
           </Text>
-          <Text color="secondaryText">{draft.filing.timing.text}</Text>
-          {draft.caution && <Banner tone="caution" message={draft.caution.text} />}
+          <Text color="secondaryText">{renderFines(draft.filing.timing.text)}</Text>
+          {draft.caution && <Banner tone="caution" message={renderFines(draft.caution.text)} />}
         </Column>
         {hasConflict && (
           <Column>
