@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { OperationalError } from '../apps/server/src/logging/OperationalError.ts';
 import { runMain } from '../apps/server/src/process.ts';
 import { evaluateAnswers } from './answers/evaluateAnswers.ts';
+import { evaluateDocuments } from './documents/evaluateDocuments.ts';
 import { createEvaluationContext, type EvaluationContext } from './evaluationContext.ts';
 import { hasRegressed, printMeasures, type Measure } from './measure.ts';
 import { evaluateAblations } from './search/evaluateAblations.ts';
@@ -12,9 +13,10 @@ import { evaluateSearch } from './search/evaluateSearch.ts';
 const SUITES = new Map<string, (context: EvaluationContext) => Promise<Measure[]>>([
   ['search', evaluateSearch],
   ['answers', evaluateAnswers],
+  ['documents', evaluateDocuments],
   ['ablation', evaluateAblations],
 ]);
-const DEFAULT_SUITE_NAMES = ['search', 'answers'];
+const DEFAULT_SUITE_NAMES = ['search', 'answers', 'documents'];
 
 await runMain(async () => {
   const { positionals } = parseArgs({ allowPositionals: true });
