@@ -6,6 +6,13 @@
     <meta name="robots" content="noindex" />
     <title>Кабінет оператора · Мої права</title>
     <link rel="icon" href="/assets/icon.svg" vite-ignore />
+    <style>
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
+    </style>
   </head>
   <body>
     <div id="root"></div>

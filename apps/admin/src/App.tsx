@@ -15,6 +15,7 @@ import { authProvider } from './features/session/authProvider.ts';
 import { SignInPage } from './features/session/SignInPage.tsx';
 import { StatisticsPage } from './features/statistics/StatisticsPage.tsx';
 import { i18nProvider } from './i18n/i18nProvider.ts';
+import { AdminLayout } from './ui/AdminLayout.tsx';
 import { DARK_THEME, LIGHT_THEME } from './ui/theme.ts';
 
 export function App(): ReactElement {
@@ -27,6 +28,7 @@ export function App(): ReactElement {
       i18nProvider={i18nProvider}
       lightTheme={LIGHT_THEME}
       darkTheme={DARK_THEME}
+      layout={AdminLayout}
       loginPage={SignInPage}
       dashboard={StatisticsPage}
     >

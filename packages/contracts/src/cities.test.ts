@@ -41,8 +41,8 @@ it('gives the spellings of an unlisted town one key', () => {
   expect(new Set(['Коломия', 'Коломыя', 'Kolomyia'].map(getCityKey)).size).toBe(1);
 });
 
-it('ignores prefix, case and surrounding whitespace for any name', () => {
-  fc.assert(
+it('ignores prefix, case and surrounding whitespace for any name', async () => {
+  await fc.assert(
     fc.property(
       fc.stringMatching(/^[а-яіїє]{2,15}$/),
       fc.constantFrom('', 'м. ', 'м.', 'місто '),

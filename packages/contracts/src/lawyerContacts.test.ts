@@ -54,8 +54,8 @@ it('creates a link for each existing contact', () => {
   expect(createContactLinks({ viber: PHONE })).toMatchObject([{ messenger: 'viber' }]);
 });
 
-it('parses every link that it creates', () => {
-  fc.assert(
+it('parses every link that it creates', async () => {
+  await fc.assert(
     fc.property(fc.stringMatching(/^\+38099\d{7}$/), (phone) => {
       const [telegram, ...others] = createContactLinks({
         telegram: phone,

@@ -42,7 +42,7 @@ const FRAMEWORK_MESSAGES = {
     dashboard: 'Статистика',
     edit: '%{recordRepresentation}',
   },
-  sort: { sort_by: 'Сортувати %{order}', ASC: 'за зростанням', DESC: 'за спаданням' },
+  sort: { sort_by: '%{field}: сортувати %{order}', ASC: 'за зростанням', DESC: 'за спаданням' },
   validation: { required: VALIDATION_MESSAGES.text_empty, unique: 'Таке значення вже є' },
 };
 
@@ -55,14 +55,11 @@ const RESOURCE_MESSAGES = {
 
 export const i18nProvider = polyglotI18nProvider(
   () =>
-    mergeTranslations(
-      ukrainianMessages as TranslationMessages,
-      {
-        ra: FRAMEWORK_MESSAGES,
-        resources: RESOURCE_MESSAGES,
-        ...VALIDATION_MESSAGES,
-      } as unknown as TranslationMessages,
-    ) as TranslationMessages,
+    mergeTranslations(ukrainianMessages, {
+      ra: FRAMEWORK_MESSAGES,
+      resources: RESOURCE_MESSAGES,
+      ...VALIDATION_MESSAGES,
+    }) as TranslationMessages,
   'uk',
   [],
   // Ukrainian is the only language, so labels are written in place rather than as keys.

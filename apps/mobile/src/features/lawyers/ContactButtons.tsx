@@ -1,14 +1,13 @@
 import { MESSENGER_NAMES } from '@legal-rights/content/lawyers';
 import { createContactLinks, type ContactLink, type Messenger } from '@legal-rights/contracts/lawyerContacts';
 import type { Lawyer } from '@legal-rights/contracts/lawyers';
-import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../runtime/hooks';
 import { Button, Row, type IconName } from '../../ui';
 import { MissingAppDialog } from './MissingAppDialog';
 
-const MIN_BUTTON_WIDTH = 148;
+const MIN_BUTTON_WIDTH = 140;
 
 const ICONS: Record<Messenger, IconName> = {
   telegram: 'send-outline',

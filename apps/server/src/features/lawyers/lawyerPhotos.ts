@@ -47,7 +47,12 @@ export async function createPhotoResponse(
     .first();
   if (!photo) throw new ApiError('not_found', 'The photo does not exist');
   return new Response(Buffer.from(photo.content), {
-    // A shared cache would keep serving the photo of a hidden lawyer.
-    headers: { 'Content-Type': 'image/jpeg', 'Cache-Control': 'private, max-age=2592000, immutable' },
+    headers: {
+      'Content-Type': 'image/jpeg',
+      // A shared cache would keep serving the photo of a hidden lawyer.
+      'Cache-Control': 'private, max-age=2592000, immutable',
+      // Link previews embed the photo on other sites.
+      'Cross-Origin-Resource-Policy': 'cross-origin',
+    },
   });
 }
