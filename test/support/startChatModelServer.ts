@@ -18,12 +18,14 @@ export interface ScriptedResponse {
   /** Defaults to a count that grows with the request, as a server reports for a complete prompt. */
   promptTokenCount?: number;
   isHanging?: boolean;
+  /** The response is sent once this resolves. */
+  release?: Promise<unknown>;
 }
 
 export interface ChatModelServer extends AsyncDisposable {
   environment: { CHAT_MODEL_URL: string; CHAT_MODEL_NAME: string };
   requests: ChatCompletionRequest[];
-  /** Number of hanging requests whose client closed the connection. */
+  /** Number of unanswered requests whose client closed the connection. */
   abortedRequestCount: number;
   /** Answers the following requests in order and repeats the last response. Clears `requests`. */
   scriptResponses(...responses: ScriptedResponse[]): void;
@@ -40,9 +42,14 @@ export async function startChatModelServer(): Promise<ChatModelServer> {
       errorMessage,
       promptTokenCount,
       isHanging,
+      release,
     } = script[mock.requests.length] ?? script.at(-1) ?? {};
     mock.requests.push(body);
-    if (isHanging) return void response.on('close', () => mock.abortedRequestCount++);
+    response.on('close', () => {
+      if (!response.writableEnded) mock.abortedRequestCount++;
+    });
+    if (isHanging) return;
+    await release;
     const completion = {
       choices: [
         {

@@ -69,9 +69,7 @@ export function createFigureMatcher(sourceTexts: readonly string[]): (figure: Fi
 /** Finds the figures that need a source. «Один із батьків» and «з першого дня» are wording, not figures. */
 export function extractClaimedFigures(text: string): Figure[] {
   return extractFigures(text).filter(({ value, unit, notation }) =>
-    unit
-      ? notation !== 'ordinal' || value > 1
-      : notation === 'digits' || (notation === 'words' && value > 10),
+    unit ? notation !== 'ordinal' || value > 1 : notation === 'digits' || value > 10,
   );
 }
 

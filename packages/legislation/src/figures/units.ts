@@ -56,7 +56,7 @@ const definitions = new Map(Object.entries(UNIT_DEFINITIONS) as [Unit, UnitDefin
 const UNITS = [...definitions.keys()];
 
 /** Words that may stand between a number and its unit: «30 календарних днів», «три і більше років». */
-const QUALIFIER = String.raw`[-.)]|(?:ти|ми|х|ох|го|й|ий|ї|ої)|(?:календарн|повн|останн|наступн|перш|додатков|послідовн|неповнолітн)\S+|(?:місячн\S+ )?розмір\S*|робоч\S+(?= годин)|(?:і|та|або|чи|й) більше`;
+const QUALIFIER = String.raw`[-.)]|(?:ти|ми|х|ох|го|й|ий|ї|ої)|(?:календарн|повн|останн|наступн|перш|додатков|послідовн|неповнолітн)\S+|(?:місячн\S+ )?розмір\S*|робоч\S+(?= годин)|[ву]становлен\S+ закон\S+|(?:і|та|або|чи|й) більше`;
 const UNIT_PHRASE = new RegExp(
   `^(?:(?:${QUALIFIER}) ){0,3}(?:${[...definitions.values()].map(({ pattern }) => `(${pattern})`).join('|')})(?= |$)`,
 );

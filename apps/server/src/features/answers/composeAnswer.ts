@@ -5,7 +5,12 @@ import type { Answer } from '@legal-rights/contracts/questions';
 import { createFigureMatcher, extractClaimedFigures } from '@legal-rights/legislation/figures';
 import { formatList, joinBlocks } from './answerText.ts';
 import { getCitedPassages, type Draft, type Evidence } from './evidence.ts';
-import { describeFalseReference, describeMissingCoverage, OFF_TOPIC_TEXT } from './outcomes/refusalTexts.ts';
+import {
+  describeFalseReference,
+  describeMissingCoverage,
+  OFF_TOPIC_TEXT,
+  offerCrisisSupport,
+} from './outcomes/refusalTexts.ts';
 import { getNoteTexts, getSourceTexts, type Passage } from './passages/passage.ts';
 import { selectGuides } from './selectGuides.ts';
 
@@ -73,6 +78,7 @@ export function composeAnswer(draft: Draft, evidence: Evidence, disclaimer: stri
   const refusalText = outcome === 'not_covered' ? describeMissingCoverage(evidence) : OFF_TOPIC_TEXT;
   return {
     text: joinBlocks([
+      offerCrisisSupport(question),
       [...new Set(falseReferences.map(describeFalseReference))].join(' '),
       outcome === 'answered' ? draft.text : refusalText,
       formatList('Зверніть увагу', getWarnings(passages)),

@@ -44,6 +44,7 @@ export async function searchLegislation(
     .filter(({ origin }) => origin === 'reference')
     .map((result) => ({
       ...result,
+      paragraphIndexes: result.rules.length > 0 ? [] : [...result.provision.paragraphs.keys()],
       rules: getDistinctRules(result.provision.rules).map((rule) => ({ ...rule, score: result.score })),
     }));
   return { ...response, results };

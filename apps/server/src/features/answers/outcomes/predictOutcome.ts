@@ -1,4 +1,5 @@
 import { findMatchingGuides, findUrgentGuide } from '@legal-rights/content/guides';
+import { extractWords } from '@legal-rights/content/text';
 import type { Outcome } from '@legal-rights/contracts/messages';
 import type { Evidence } from '../evidence.ts';
 import { classifyTopic } from '../topics/classifyTopic.ts';
@@ -18,6 +19,9 @@ const UNCOVERED_LOGITS = { possible: -0.2, probable: 1, certain: 3 };
 /** The words alone are a weaker signal, and a follow-up such as «а вночі?» has no topic of its own. */
 const LEXICAL_MARGIN = 1.3;
 const FOLLOW_UP_MARGIN = 1;
+/** Folded words of a plea that does not say what happened. */
+const VAGUE_WORD =
+  /^(?:(?:до)?помо[жг]и|пидкаж|подскаж|буд$|ласка|пожалуйста|терминово|срочно|маю$|питання|вопрос|(?:що|что|мени|мне|робити|делат)$)/;
 
 export function predictOutcome(evidence: Evidence): OutcomePrediction {
   const { question, questionVector, previousQuestions, passages, falseReferences, request } = evidence;
@@ -35,6 +39,13 @@ export function predictOutcome(evidence: Evidence): OutcomePrediction {
 
   if (passages.some(({ origin }) => origin === 'reference')) return { outcome: 'answered', isCertain: true };
   if (falseReferences.length > 0 && score < SCORES.weak) return refuse('not_covered', passages.length === 0);
+  if (
+    previousQuestions.length === 0 &&
+    request.documentText === undefined &&
+    extractWords(question).every((word) => VAGUE_WORD.test(word))
+  ) {
+    return refuse('not_covered', true);
+  }
   if (!findUrgentGuide(question)) {
     if (offTopic > OFF_TOPIC_LOGITS.probable && falseReferences.length === 0)
       return refuse('off_topic', offTopic > OFF_TOPIC_LOGITS.certain);

@@ -8,6 +8,16 @@ import { findUncoveredArea } from './findUncoveredArea.ts';
 export const OFF_TOPIC_TEXT =
   'Я відповідаю лише на запитання про права та закони України. Опишіть, будь ласка, що сталося: наприклад, прийшла повістка, зупинила поліція або не платять зарплату.';
 
+const SELF_HARM =
+  /покінч\p{L}+ (?:з|із) (?:собою|життям)|поконч\p{L}+ с собой|не хочу (?:більше |больше )?жит[иь](?! (?:[звсу]|із|разом|вместе|там|тут)(?!\p{L}))|накла\p{L}+ на себе руки|[ву]бит[иь] (?:себе|себя)/iu;
+
+/** A person who writes about suicide gets more than a refusal. Empty for any other question. */
+export function offerCrisisSupport(question: string): string {
+  return SELF_HARM.test(question)
+    ? `Шкода, що вам так важко. Якщо є загроза життю, телефонуйте ${HOTLINES.emergency.phone} просто зараз і попросіть когось побути поруч.`
+    : '';
+}
+
 export function describeMissingCoverage(evidence: Evidence): string {
   const area = findUncoveredArea(evidence);
   return joinBlocks([

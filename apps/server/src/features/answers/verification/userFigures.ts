@@ -9,11 +9,11 @@ const ATTRIBUTION =
   /ваши\p{L}+ слова|(?<!як )(?:ви|вами) (?:назв|вказ|зазнач|згад|пиш|напис)|(?:назван|вказан|зазначен|згадан)\p{L}+ вами|(?:вам|вас) (?:\p{L}+ )?(?:\p{L}+ли|вимага\p{L}+)(?!\p{L})|(?<!\p{L})(?:[ув]|за) (?:ваш\p{L}+ )?(?:договор|документ|повіст|постанов|протокол)|договір|договору/iu;
 /** Wording that presents the following figure as a penalty, a limit or an entitlement. */
 const NORM_BEFORE =
-  /(?<!\p{L})(?:штраф|строк|срок|термін|розмір|ліміт|станов|склада|загрожу|належ|маєте|має бути|мают|дозвол|можна|можете|повинн|мусите|зобов|потрібно|треба|сплат|заплат|коштува|протягом|щонайменше|максим|мінім|не (?:більш|менш|пізніш|раніш)|вас є)[^,;]{0,40}$/iu;
+  /(?<!\p{L})(?:штраф|строк|срок|термін|розмір|ліміт|станов|склада|загрожу|належ|маєте (?:право|лише|ще)|має бути|мают|дозвол|можна|можете|повинн|мусите|зобов|потрібно|треба|сплат|заплат|коштува|протягом|щонайменше|максим|мінім|не (?:більш|менш|пізніш|раніш)|вас є)[^,;]{0,40}$|(?<!\p{L})(?:до|від|понад|після) $/iu;
 const NORM_AFTER =
-  /^ (?:[–-] (?:це )?(?:саме|такий|правильн|законн|штраф|строк)|штрафу|на (?:оскарж|сплат|подан))/iu;
+  /^ (?:[–-] (?:це )?(?:саме|такий|правильн|законн|штраф|строк)|штрафу|(?:на|для) (?:оскарж|сплат|подан|поверн|обмін|скарг|позов|те))|^, щоб/iu;
 const PERSONAL_CONTEXT =
-  /(?<!\p{L})(?:ви|вам|вас|вами|ваш\p{L}*|йому|їй|якщо|оскільки|коли|син\p{L}{0,3}|доньці|дитині)(?!\p{L})|(?<!\p{L})(?:[ув]|за|при|зі?|із|стаж\p{L}*|швидк\p{L}+|борг\p{L}*|вартістю|зарплат\p{L}+) $/iu;
+  /(?<!\p{L})(?:ви|вам|вас|вами|ваш\p{L}*|йому|їй|якщо|оскільки|коли|син\p{L}{0,3}|доньці|дитині|[ву]же|минуло|пройшло|затримк[аиу]|не (?:ви)?пла[тч]\p{L}+)(?!\p{L})|(?<!\p{L})(?:[ув]|за|при|стаж\p{L}*|швидк\p{L}+|борг\p{L}*|вартістю|зарплат\p{L}+) $/iu;
 const CONFIRMATION_REQUEST =
   /(?<!\p{L})(?:(?:так|да|вірно|верно|правильно) ?\?|правда|дійсно|справді|действительно)/iu;
 
@@ -25,9 +25,11 @@ export function isStatedAsUserFact(figure: Figure, prose: string, isDisputed: bo
   const { before, after } = splitSentence(figure, prose);
   if (NEGATION_BEFORE.test(before) || NEGATION_AFTER.test(after)) return true;
   if (NORM_AFTER.test(after)) return false;
-  return (
-    ATTRIBUTION.test(before) || (!isDisputed && PERSONAL_CONTEXT.test(before) && !NORM_BEFORE.test(before))
-  );
+  if (ATTRIBUTION.test(before)) return true;
+  // In «штраф за швидкість 85 км/год» the figure is not the fine, and in «ви маєте 23 роки» not a deadline.
+  const subject = figure.unit === 'kilometre_per_hour' ? before.replace(/штраф/i, '') : before;
+  const isNorm = NORM_BEFORE.test(subject) || (before.endsWith('маєте ') && figure.unit !== 'year');
+  return !isDisputed && !isNorm && PERSONAL_CONTEXT.test(before);
 }
 
 /** Tests whether `question` offers the figure as the law and asks for a yes, as in «Штраф 500 грн, так?». */

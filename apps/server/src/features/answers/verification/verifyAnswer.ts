@@ -8,7 +8,7 @@ import { verifyReferences } from './verifyReferences.ts';
 import { createViolations, type Violation } from './violation.ts';
 
 const RUSSIAN_MARKER =
-  /[ыэъё]|(?<!\p{L})(?:и|или|если|что|нет|как|только|нужно|можно|от|составляет)(?!\p{L})/giu;
+  /[ыэъё]|(?<![\p{L}-])(?:и|или|если|что|нет|как|только|нужно|можно|от|составляет)(?!\p{L})/giu;
 const UKRAINIAN_MARKER = /[іїєґ’]/gi;
 const MAX_FOREIGN_RATIO = 0.25;
 
