@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['ky', 'mobx', '@lingui', '@messageformat', '@formatjs', '@legendapp'];
+const ESM_PACKAGES = ['ky', 'mobx', '@lingui', '@messageformat', '@formatjs', '@legendapp', '@sentry'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
