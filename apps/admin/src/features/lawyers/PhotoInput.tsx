@@ -10,8 +10,9 @@ async function encodePhoto(file: File): Promise<string> {
   if (file.size > MAX_PHOTO_BYTES)
     throw new RangeError(`size must be at most ${MAX_PHOTO_BYTES}, received ${file.size}`);
   (await createImageBitmap(file)).close();
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  const reader = new FileReader();
+  await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }).readAsDataURL(file));
+  return (reader.result as string).replace(/^[^,]*,/, '');
 }
 
 /** Edits the `photo` field of `lawyerCreationSchema`. The preview is cropped as the server crops it. */

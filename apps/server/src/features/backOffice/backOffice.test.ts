@@ -109,3 +109,10 @@ it.each(['/admin/package.json', '/admin/assets/..%2f..%2fpackage.json', '/assets
     expect((await server.request('GET', path)).status).toBe(404);
   },
 );
+
+it.each(['/audit', '/lawyers', '/reports'])('returns an empty page past the end of %s', async (path) => {
+  expect(await request('GET', `${path}?page=1000000&perPage=100`)).toMatchObject({
+    status: 200,
+    body: { data: [] },
+  });
+});

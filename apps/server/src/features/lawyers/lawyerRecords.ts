@@ -52,7 +52,7 @@ export async function getLawyerRecord(db: Queryable, id: string): Promise<Lawyer
 /** One pattern per run of letters. It lists both cases, because ILIKE ignores Cyrillic case only in some locales. */
 function createNamePatterns(name: string): string[] {
   return (name.match(/[\p{Lu}\p{Ll}\d]+/gu) ?? []).map((word) =>
-    word.replace(/./gu, (letter) => `[${letter.toLowerCase()}${letter.toUpperCase()}]`),
+    word.replace(/./gu, (letter) => `(?:${letter.toLowerCase()}|${letter.toUpperCase()})`),
   );
 }
 
