@@ -12,9 +12,9 @@ const MAX_NUMBER_GAP = 6;
 const AMENDING_POINT =
   /^[\d-]+\. (?:[ВУ]нести (?:зміни )?(?:до|у|в) |Внести такі|.{0,250}(?:такого змісту|такій редакції):$)/;
 
-function isSuccessor(candidate: string, previous: string): boolean {
+function isSuccessor(candidate: string, previous: string, maxGap: number): boolean {
   const gap = compareProvisionNumbers(candidate, previous);
-  return gap > 0 && gap <= MAX_NUMBER_GAP;
+  return gap > 0 && gap <= maxGap;
 }
 
 function closesQuotation(text: string): boolean {
@@ -34,7 +34,10 @@ function splitPoints(lines: readonly Line[], pattern: RegExp): Line[][] {
     const candidate = pattern.exec(text)?.[1];
     if (!candidate) return false;
     const continuesQuotation = quotedNumber && compareProvisionNumbers(candidate, quotedNumber) === 1;
-    if (!isSuccessor(candidate, currentNumber) || (isAmending && continuesQuotation)) {
+    const isOwnPoint = isAmending
+      ? isSuccessor(candidate, currentNumber, 1) && !continuesQuotation
+      : isSuccessor(candidate, currentNumber, MAX_NUMBER_GAP);
+    if (!isOwnPoint) {
       quotedNumber = candidate;
       return false;
     }
