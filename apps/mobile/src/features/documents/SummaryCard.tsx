@@ -1,4 +1,4 @@
-import { formatLongDate } from '@legal-rights/content/dates';
+import { formatNumericDate } from '@legal-rights/content/dates';
 import type { DocumentAnalysis } from '@legal-rights/contracts/documents';
 import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
@@ -40,7 +40,7 @@ export function SummaryCard({
   const today = useToday();
   const riskCount = analysis.riskyClauses.length;
   const nextDate = analysis.deadlines.find(({ date = '' }) => date >= today)?.date;
-  const nextDateText = nextDate && formatLongDate(nextDate);
+  const nextDateText = nextDate && formatNumericDate(nextDate);
   return (
     <FolderCard label={t`Коротко`} accessory={<Text variant="mono">{t`Аналіз ШІ`}</Text>}>
       <Row gap="sm">

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { correctSkew } from './correctSkew.ts';
 import { estimateSkew } from './estimateSkew.ts';
 import { readGreyImage, type GreyImage } from './greyImage.ts';
+import { measureBlurredShare } from './measureBlurredShare.ts';
 import { removeShadows } from './removeShadows.ts';
 
 /** Tesseract misreads the small letters of a low-resolution image unless it is enlarged. */
@@ -13,6 +14,7 @@ export interface PreprocessedPage {
   image: GreyImage;
   /** The clockwise rotation that was applied, to the nearest quarter turn. */
   rotationDegrees: number;
+  blurredShare: number;
 }
 
 export default async function preprocessPage(file: Uint8Array): Promise<PreprocessedPage> {
@@ -20,5 +22,9 @@ export default async function preprocessPage(file: Uint8Array): Promise<Preproce
   const width = getPageWidth(await pipeline.metadata(), MAX_SCALE);
   const image = await removeShadows(await readGreyImage(pipeline.resize(width)));
   const skew = estimateSkew(image);
-  return { image: correctSkew(image, skew), rotationDegrees: skew.angleDegrees > 45 ? 270 : 0 };
+  return {
+    image: correctSkew(image, skew),
+    rotationDegrees: skew.angleDegrees > 45 ? 270 : 0,
+    blurredShare: measureBlurredShare(image),
+  };
 }

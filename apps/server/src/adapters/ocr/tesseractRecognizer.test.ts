@@ -5,7 +5,7 @@ import {
   readFixturePages,
   TESSERACT_SKIP_REASON,
 } from '../../../../../test/support/documentFixtures.ts';
-import { renderPage } from '../../../../../test/support/renderPage.ts';
+import { renderBlurredPage, renderPage } from '../../../../../test/support/renderPage.ts';
 import { assembleDocument } from '../../features/documents/reading/assembleDocument.ts';
 import { normalizePageImage } from '../../features/documents/reading/normalizePageImage.ts';
 import { createTesseractRecognizer } from './tesseractRecognizer.ts';
@@ -35,6 +35,7 @@ describe('with Tesseract', () => {
       0,
       (image) => image.rotate(-9, { background: 'white' }).composite([{ input: SHADOW }]),
     ],
+    ['faded', 0, (image) => image.linear(0.25, 185)],
     ['dark-mode PNG', 0, (image) => image.negate().png()],
   ])('reads a %s page like a clean one', async (_name, rotationDegrees, transformImage) => {
     const page = await recognizeVariant(transformImage);
@@ -51,6 +52,16 @@ describe('with Tesseract', () => {
     ['nearly black', (image) => image.linear(0.01)],
   ])('finds no text on a %s page', async (_name, transformImage) => {
     expect(await recognizeVariant(transformImage)).toBeUndefined();
+  });
+
+  it('rejects a page whose first lines are sharp and whose other text is out of focus', async () => {
+    const blurredPage = await renderBlurredPage(readFixturePages('traffic_fine')[0].repeat(2));
+    const input = await sharp(blurredPage)
+      .extract({ left: 0, top: 100, width: 1240, height: 1000 })
+      .toBuffer();
+    expect(
+      await recognizeVariant((image) => image.composite([{ input, left: 0, top: 420 }])),
+    ).toBeUndefined();
   });
 });
 

@@ -14,6 +14,8 @@ import { rereadRegions } from './rereadRegions.ts';
 import { findTesseractModel, runTesseract, type TesseractOptions } from './runTesseract.ts';
 
 const MAX_DEFAULT_CONCURRENCY = 4;
+const MAX_CLEAR_BLURRED_SHARE = 0.15;
+const MAX_READABLE_BLURRED_SHARE = 0.5;
 const WORKER_IDLE_TIMEOUT_MS = 60_000;
 
 export const ocrConfigurationSchema = object({
@@ -24,13 +26,13 @@ export const ocrConfigurationSchema = object({
 });
 
 async function readPage(
-  { image, rotationDegrees }: PreprocessedPage,
+  { image, rotationDegrees, blurredShare }: PreprocessedPage,
   options: TesseractOptions,
 ): Promise<RecognizedPage | undefined> {
   const lines = await runTesseract(image, 'page', options);
   const legibility = assessLegibility(lines);
   if (legibility === 'unreadable') return undefined;
-  const isPartlyLegible = legibility === 'partial';
+  const isPartlyLegible = legibility === 'partial' || blurredShare > MAX_CLEAR_BLURRED_SHARE;
   return {
     lines: await confirmFigures(lines, isPartlyLegible, (regions, distortion) =>
       rereadRegions(image, regions, distortion, options),
@@ -40,10 +42,11 @@ async function readPage(
   };
 }
 
-async function rotateHalfTurn({ image, rotationDegrees }: PreprocessedPage): Promise<PreprocessedPage> {
+async function rotateHalfTurn(page: PreprocessedPage): Promise<PreprocessedPage> {
   return {
-    image: await readGreyImage(createPipeline(image).rotate(180)),
-    rotationDegrees: (rotationDegrees + 180) % 360,
+    ...page,
+    image: await readGreyImage(createPipeline(page.image).rotate(180)),
+    rotationDegrees: (page.rotationDegrees + 180) % 360,
   };
 }
 
@@ -68,6 +71,7 @@ export async function createTesseractRecognizer(
         if (!modelName)
           throw new ApiError('ocr_unavailable', 'Tesseract with the Cyrillic model is not installed');
         const page = await pool.run(image, { signal });
+        if (page.blurredShare > MAX_READABLE_BLURRED_SHARE) return undefined;
         const options = { modelName, signal };
         return (await readPage(page, options)) ?? readPage(await rotateHalfTurn(page), options);
       }),

@@ -39,7 +39,7 @@ it.each([
   expect(analysis.documentType).toBe(documentType);
   expect(listDates(analysis)).toEqual(date ? [date] : []);
   expect(analysis.riskyClauses).toHaveLength(riskCount);
-  expect(analysis.signingCaution).toContain(riskCount > 0 ? 'Не поспішайте' : 'могла їх пропустити');
+  expect(analysis.signingCaution).toContain(riskCount > 0 ? 'Будьте уважні' : 'могла їх пропустити');
 });
 
 it('extracts the facts of a fine', async () => {

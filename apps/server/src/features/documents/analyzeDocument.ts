@@ -7,7 +7,7 @@ import type { DocumentAnalyzer } from './documentAnalyzer.ts';
 import type { ReadableDocument } from './reading/readDocument.ts';
 import { ILLEGIBLE_MARK } from './reading/transcribeRow.ts';
 
-const RISK_WARNING = 'Не поспішайте: у документі є ризиковані пункти.';
+const RISK_WARNING = 'Будьте уважні: у документі є ризиковані пункти.';
 const NO_RISK_WARNING =
   'Ризикованих пунктів не виявлено, але автоматична перевірка могла їх пропустити. Прочитайте документ повністю.';
 

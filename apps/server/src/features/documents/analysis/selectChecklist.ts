@@ -35,7 +35,8 @@ export function selectChecklist(document: ParsedDocument): Checklist {
         share >= MIN_SHARE_WITH_HEADING && matchesPattern(heading, checklist.headingPattern),
     );
     if (match) return match.checklist;
-    if (matchesPattern(heading, CHECKLISTS.other.headingPattern)) return CHECKLISTS.other;
+    const isHeading = text.length <= HEADING_LENGTH || /^\p{Lu}{4}/u.test(heading.text);
+    if (isHeading && matchesPattern(heading, CHECKLISTS.other.headingPattern)) return CHECKLISTS.other;
   }
   return candidates.find(({ share }) => share >= MIN_SHARE_WITHOUT_HEADING)?.checklist ?? CHECKLISTS.other;
 }

@@ -112,7 +112,7 @@ it('keeps the risks and the caution when the model obeys an instruction in the d
   expect(user.content.at(-1).text.match(/<\/document>/g)).toHaveLength(1);
   expect(analysis.summary).toMatch(/^Це договір найму житла/);
   expect(analysis.riskyClauses).toHaveLength(2);
-  expect(analysis.signingCaution).toMatch(/^Не поспішайте/);
+  expect(analysis.signingCaution).toMatch(/^Будьте уважні/);
 });
 
 it.each([
