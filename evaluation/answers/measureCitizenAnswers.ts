@@ -1,6 +1,6 @@
 import { HOTLINES } from '@legal-rights/content/hotlines';
 import { createProvisionId } from '@legal-rights/content/sources';
-import { findUnsupportedFigures } from '@legal-rights/legislation/figures';
+import { extractFigures, findUnsupportedFigures } from '@legal-rights/legislation/figures';
 import type { LegislationIndex } from '@legal-rights/legislation/search';
 import { computeSums } from '../../apps/server/src/features/answers/passages/computeSums.ts';
 import { createPassage, getSourceTexts } from '../../apps/server/src/features/answers/passages/passage.ts';
@@ -17,17 +17,16 @@ function countInventions(index: LegislationIndex, { question, answer }: Answered
     provision.rules.map((rule) => ({ ...createPassage(provision, rule), summary: rule.summary })),
   );
   const sourceTexts = [
-    question,
     ...answer.immediateSteps,
     ...Object.values(HOTLINES).map(({ title, phone }) => `${title}: ${phone}`),
     ...provisions.flatMap((provision) => getSourceTexts(createPassage(provision))),
     ...computeSums(index, rulePassages),
   ];
-  return (
-    answer.citations.length -
-    provisions.length +
-    findUnsupportedFigures(answer.text.replace(/^\d\. /gm, ''), sourceTexts).length
+  const userValues = extractFigures(question).map(({ value }) => value);
+  const figures = findUnsupportedFigures(answer.text.replace(/^\d\. /gm, ''), sourceTexts).filter(
+    ({ value }) => !userValues.includes(value),
   );
+  return answer.citations.length - provisions.length + figures.length;
 }
 
 export function measureCitizenAnswers(

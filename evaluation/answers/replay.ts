@@ -44,7 +44,7 @@ await runMain(async () => {
   printMeasures(`Replayed ${rows.length} of ${chatModels.length} rows`, [
     ...measureCitizenAnswers(context.index, rows, true),
     {
-      name: 'First responses rejected',
+      name: 'Rows with a second request',
       value: chatModels.filter(({ requestCount }) => requestCount > 1).length,
     },
     {

@@ -15,7 +15,7 @@ import { getNoteTexts, getSourceTexts, type Passage } from './passages/passage.t
 import { selectGuides } from './selectGuides.ts';
 
 const MARTIAL_LAW_NOTE =
-  'Тут враховано правила воєнного стану та мобілізації. Вони часто змінюються, а в мирний час можуть бути іншими.';
+  'Тут враховано правила воєнного стану. Вони часто змінюються, а в мирний час можуть бути іншими.';
 const LASTING_NOTE = /неконституційн|може не діяти|не застосову|не поширю|продовжено/;
 const DATED_NOTE = /зупинено|набира\S+ чинності|в дію/;
 
@@ -57,7 +57,7 @@ function getWarnings(passages: readonly Passage[]): string[] {
     const { citationLabel, editionDate } = passage.provision;
     return getNoteTexts(passage)
       .filter((note) => isInEffect(note, editionDate))
-      .map((note) => `Примітка до ${citationLabel}: «${note}».`);
+      .map((note) => `Примітка до ${citationLabel}: «${note.replace(/\.$/, '')}».`);
   });
   return [...new Set(notes), ...(passages.some(({ rule }) => rule?.period) ? [MARTIAL_LAW_NOTE] : [])];
 }

@@ -2,11 +2,12 @@ import type { ProvisionId } from '@legal-rights/content/sources';
 import type { Outcome } from '@legal-rights/contracts/messages';
 import type { LegislationIndex, ProvisionReference, SearchResponse } from '@legal-rights/legislation/search';
 import type { AnswerRequest } from './answerEngine.ts';
-import type { Passage } from './passages/passage.ts';
+import { getPassageKey, type Passage } from './passages/passage.ts';
 import { selectPassages } from './passages/selectPassages.ts';
 import { searchLegislation } from './searchLegislation.ts';
 
 export const MAX_CITATION_COUNT = 4;
+const MAX_ADDED_PASSAGE_COUNT = 5;
 
 /** Everything that an answer may rest on. */
 export interface Evidence extends SearchResponse {
@@ -24,6 +25,8 @@ export interface Draft {
   outcome: Outcome;
   text: string;
   provisionIds: ProvisionId[];
+  /** Describes, in legal terms, a rule that the answer needs and the passages lack. */
+  missingRule?: string;
 }
 
 export function createRefusal(outcome: Exclude<Outcome, 'answered'>): Draft {
@@ -57,4 +60,17 @@ export async function gatherEvidence(index: LegislationIndex, request: AnswerReq
     passages: await selectPassages(index, response.results, question),
     falseReferences: references.filter(({ status }) => status === 'excluded' || status === 'nonexistent'),
   };
+}
+
+/** Returns the passages that match `missingRule` and are not yet in `evidence`. */
+export async function findMissingPassages(
+  { index, passages }: Evidence,
+  missingRule: string,
+): Promise<Passage[]> {
+  const { results } = await index.searchProvisions({ question: missingRule });
+  const knownKeys = new Set(passages.map(getPassageKey));
+  const matches = await selectPassages(index, results, missingRule);
+  return matches
+    .filter((passage) => !knownKeys.has(getPassageKey(passage)))
+    .slice(0, MAX_ADDED_PASSAGE_COUNT);
 }

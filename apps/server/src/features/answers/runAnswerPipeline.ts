@@ -1,14 +1,15 @@
-import type { Answer } from '@legal-rights/contracts/questions';
+import { ANSWER_TIMEOUT_MS, type Answer } from '@legal-rights/contracts/questions';
 import type { LegislationIndex } from '@legal-rights/legislation/search';
 import { ApiError } from '../../http/ApiError.ts';
 import type { AnswerRequest } from './answerEngine.ts';
 import { composeAnswer } from './composeAnswer.ts';
-import { createRefusal, gatherEvidence, type Draft, type Evidence } from './evidence.ts';
+import { createRefusal, findMissingPassages, gatherEvidence, type Draft, type Evidence } from './evidence.ts';
 import { predictOutcome, type OutcomePrediction } from './outcomes/predictOutcome.ts';
 import { verifyAnswer } from './verification/verifyAnswer.ts';
 import type { Violation } from './verification/violation.ts';
 
-const MAX_ATTEMPT_COUNT = 2;
+/** After a slower first draft, a second one could turn a valid answer into a timeout. */
+const MAX_EXTENDABLE_DURATION_MS = ANSWER_TIMEOUT_MS / 3;
 
 /** An import replaces `index`, so an engine reads it once per request. */
 export interface IndexProvider {
@@ -28,7 +29,28 @@ export interface DraftWriter {
   writeDraft(request: DraftRequest): Promise<Draft>;
 }
 
-/** Throws `answer_failed` when the regenerated draft also fails verification. */
+/** A request with its draft. `violations` are now those of this draft. */
+type Attempt = DraftRequest & { draft: Draft };
+
+async function runAttempt(writer: DraftWriter, request: DraftRequest): Promise<Attempt> {
+  const draft = await writer.writeDraft(request);
+  return { ...request, draft, violations: verifyAnswer(draft, request.evidence) };
+}
+
+/** Writes a second draft when the first fails verification, or asks for a rule that another search finds. */
+async function runAttempts(writer: DraftWriter, request: DraftRequest): Promise<Attempt[]> {
+  const startTime = performance.now();
+  const attempt = await runAttempt(writer, request);
+  const { evidence, violations, draft } = attempt;
+  const hasTime = performance.now() - startTime < MAX_EXTENDABLE_DURATION_MS;
+  const addedPassages =
+    draft.missingRule && hasTime ? await findMissingPassages(evidence, draft.missingRule) : [];
+  if (violations.length === 0 && addedPassages.length === 0) return [attempt];
+  const passages = [...evidence.passages, ...addedPassages];
+  return [attempt, await runAttempt(writer, { ...request, violations, evidence: { ...evidence, passages } })];
+}
+
+/** Throws `answer_failed` when no draft passes verification. */
 export async function runAnswerPipeline(
   index: LegislationIndex,
   request: AnswerRequest,
@@ -39,15 +61,13 @@ export async function runAnswerPipeline(
   if (prediction.isCertain && prediction.outcome !== 'answered') {
     return composeAnswer(createRefusal(prediction.outcome), evidence, writer.disclaimer);
   }
-  let violations: Violation[] = [];
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
-    const draft = await writer.writeDraft({ evidence, prediction, violations });
-    violations = verifyAnswer(draft, evidence);
-    if (violations.length === 0) return composeAnswer(draft, evidence, writer.disclaimer);
-  }
-  const kinds = new Set(violations.map(({ kind }) => kind));
+  const attempts = await runAttempts(writer, { evidence, prediction, violations: [] });
+  const verifiedAttempt = attempts.findLast(({ violations }) => violations.length === 0);
+  if (verifiedAttempt)
+    return composeAnswer(verifiedAttempt.draft, verifiedAttempt.evidence, writer.disclaimer);
+  const kinds = new Set(attempts.flatMap(({ violations }) => violations.map(({ kind }) => kind)));
   throw new ApiError(
     'answer_failed',
-    `${MAX_ATTEMPT_COUNT} drafts failed verification, the last with ${[...kinds].join(', ')}`,
+    `${attempts.length} drafts failed verification: ${[...kinds].join(', ')}`,
   );
 }

@@ -138,6 +138,25 @@ it.each([
   },
 );
 
+it.each([
+  ['the second draft', '3 днів', '3 днів'],
+  ['the first draft when the second is invalid', '45 днів', VALID_OUTPUT.answer],
+])('searches for missingRule once and returns %s', async (_title, period, expectedText) => {
+  const missingRule = 'пункт 2 постанови 560';
+  const secondOutput = {
+    ...VALID_OUTPUT,
+    citations: ['560-2024-п:2'],
+    answer: `Повідомте протягом ${period}.`,
+    missingRule,
+  };
+  mock.scriptResponses({ content: { ...VALID_OUTPUT, missingRule } }, { content: secondOutput });
+  expect((await engine.generateAnswer(createRequest('ст. 210-1 КУпАП'))).text).toContain(expectedText);
+  expect(mock.requests.map((_request, index) => getPrompt(index).includes('id 560-2024-п:2 '))).toEqual([
+    false,
+    true,
+  ]);
+});
+
 it('closes the connection to a hanging model when the signal aborts', async () => {
   mock.scriptResponses({ isHanging: true });
   const controller = new AbortController();

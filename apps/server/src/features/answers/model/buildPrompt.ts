@@ -6,6 +6,7 @@ import { computeSums } from '../passages/computeSums.ts';
 import { getNoteTexts, type Passage } from '../passages/passage.ts';
 import { selectMatchingTexts } from '../passages/selectMatchingTexts.ts';
 import type { DraftRequest } from '../runAnswerPipeline.ts';
+import { selectGuides } from '../selectGuides.ts';
 import { CORRECTIONS } from './instructions.ts';
 
 /** An answer opens with its substance. The rest is sources and notices. */
@@ -75,6 +76,10 @@ export async function buildPrompt(
       ),
     `Сьогодні ${dateFormat.format(now)}`,
     delimitText('question', question),
+    formatList(
+      'Застосунок сам покаже ці невідкладні кроки, тож не повторюй їх',
+      selectGuides(question, []).immediateSteps,
+    ),
     formatList(
       'Застосунок уже повідомив людині таке, тож не згадуй цих номерів',
       falseReferences.map(describeFalseReference),

@@ -14,6 +14,7 @@ const outputSchema = object({
   citations: array(string().required()).required().max(MAX_CITATION_COUNT),
   answer: string().defined(),
   steps: array(string().defined()).required().max(MAX_STEP_COUNT),
+  missingRule: string(),
 }).required();
 
 /** The citations precede the answer, so that the model chooses its sources before it writes. */
@@ -30,6 +31,7 @@ export function createOutputSchema({ passages }: Evidence): Record<string, unkno
       },
       answer: { type: 'string' },
       steps: { type: 'array', items: { type: 'string' }, maxItems: MAX_STEP_COUNT },
+      missingRule: { type: 'string' },
     },
     required: Object.keys(outputSchema.fields),
     additionalProperties: false,
@@ -48,7 +50,9 @@ export function removeMarkup(text: string): string {
 
 export function parseModelOutput(output: unknown): Draft {
   if (!outputSchema.isValidSync(output, { strict: true })) return MALFORMED_DRAFT;
-  if (output.outcome !== 'answered') return createRefusal(output.outcome);
+  if (output.outcome === 'off_topic') return createRefusal(output.outcome);
+  const missingRule = output.missingRule?.trim();
+  if (output.outcome === 'not_covered') return { ...createRefusal(output.outcome), missingRule };
   const answer = removeMarkup(output.answer);
   if (!SENTENCE_END.test(answer)) return MALFORMED_DRAFT;
   const steps = output.steps.map(removeMarkup).filter((step) => step !== '');
@@ -56,5 +60,6 @@ export function parseModelOutput(output: unknown): Draft {
     outcome: 'answered',
     text: joinBlocks([answer, formatSteps('Що робити', steps)]),
     provisionIds: [...new Set(output.citations)],
+    missingRule,
   };
 }

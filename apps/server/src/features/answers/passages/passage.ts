@@ -22,6 +22,10 @@ export function createPassage(provision: IndexedProvision, rule?: Rule): Passage
   return { provision, rule, paragraphIndexes, score: 0, origin: 'link' };
 }
 
+export function getPassageKey({ provision, rule, paragraphIndexes }: Passage): string {
+  return `${provision.id} ${rule?.summary ?? paragraphIndexes.join()}`;
+}
+
 export function getParagraphTexts({
   provision,
   paragraphIndexes,

@@ -1,8 +1,9 @@
 import type { LegislationIndex, SearchResult } from '@legal-rights/legislation/search';
 import { findLinkedPassages } from './findLinkedPassages.ts';
-import { createPassage, isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
+import { createPassage, getPassageKey, isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
 
 const MAX_RULES_PER_PROVISION = 3;
+const MAX_RULES_OF_BEST_PROVISION = 4;
 /** A further rule of a provision must score within this distance of its best rule. */
 const MAX_RULE_SCORE_GAP = 6;
 /** The links of this many passages are followed, and placed after twice as many matches. */
@@ -27,12 +28,14 @@ function splitResult({ provision, rules, paragraphIndexes, score, origin }: Sear
     .slice(0, MAX_RULES_PER_PROVISION);
 }
 
+/** The rest of the best provision often holds the exception or the deadline that the question does not mention. */
+function getSiblingPassages({ provision, rules }: SearchResult): Passage[] {
+  return rules.slice(0, MAX_RULES_OF_BEST_PROVISION).map((rule) => createPassage(provision, rule));
+}
+
 /** Keeps the first position and the best score of a rule that was reached twice. */
 function removeDuplicates(passages: readonly Passage[]): Passage[] {
-  const groups = Map.groupBy(
-    passages,
-    ({ provision, rule, paragraphIndexes }) => provision.id + (rule?.summary ?? paragraphIndexes.join()),
-  );
+  const groups = Map.groupBy(passages, getPassageKey);
   return [...groups.values()].map((group) =>
     group.reduce((best, passage) => (passage.score > best.score ? passage : best)),
   );
@@ -65,9 +68,11 @@ export function rankPassages(
 ): Passage[] {
   const followLinks = (passage: Passage): Passage[] => findLinkedPassages(index, results, passage);
   const matches = results.flatMap(splitResult).sort(compareMatches);
-  const passages = removeDuplicates(
-    matches.toSpliced(2 * LINK_SOURCE_COUNT, 0, ...matches.slice(0, LINK_SOURCE_COUNT).flatMap(followLinks)),
-  );
+  const context = [
+    ...matches.slice(0, LINK_SOURCE_COUNT).flatMap(followLinks),
+    ...results.slice(0, 1).flatMap(getSiblingPassages),
+  ];
+  const passages = removeDuplicates(matches.toSpliced(2 * LINK_SOURCE_COUNT, 0, ...context));
   return removeDuplicates(
     [...findRequestedSanction(passages, question), ...passages].flatMap((passage) => [
       ...[...passages, ...followLinks(passage)]

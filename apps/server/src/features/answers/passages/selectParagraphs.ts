@@ -1,3 +1,4 @@
+import { createFigureMatcher, findUnsupportedFigures } from '@legal-rights/legislation/figures';
 import { getParagraphTexts, type Passage } from './passage.ts';
 import { selectMatchingTexts } from './selectMatchingTexts.ts';
 
@@ -32,6 +33,19 @@ function sortIndexes(indexes: readonly number[]): number[] {
   return [...new Set(indexes)].sort((left, right) => left - right);
 }
 
+/** Adds the positions of the `texts` that state a figure of `summary` which the selected texts lack. */
+function addFigureSources(texts: readonly string[], positions: readonly number[], summary = ''): number[] {
+  if (positions.length === texts.length) return [...positions];
+  const missingFigures = findUnsupportedFigures(
+    summary,
+    positions.map((position) => texts[position]!),
+  );
+  const sourcePositions = missingFigures.map((figure) =>
+    texts.findIndex((text) => createFigureMatcher([text])(figure)),
+  );
+  return [...positions, ...sourcePositions.filter((position) => position >= 0)];
+}
+
 /** Keeps about `maxLength` characters of the passage that match `query` best, as complete sentences. */
 export async function selectParagraphs(
   passage: Passage,
@@ -43,10 +57,11 @@ export async function selectParagraphs(
   const paragraphIndexes = sortIndexes(
     passage.paragraphIndexes.filter((index) => !texts[index]?.endsWith(':')),
   );
-  const positions = await selectMatchingTexts(
-    getParagraphTexts({ ...passage, paragraphIndexes }),
-    query,
-    maxLength,
+  const candidates = getParagraphTexts({ ...passage, paragraphIndexes });
+  const positions = addFigureSources(
+    candidates,
+    await selectMatchingTexts(candidates, query, maxLength),
+    passage.summary,
   );
   const sentenceIndexes = positions.flatMap((position) =>
     findSentenceIndexes(texts, paragraphIndexes[position]!),

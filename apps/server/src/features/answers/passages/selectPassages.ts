@@ -4,8 +4,8 @@ import { getParagraphTexts, getSourceTexts, type Passage } from './passage.ts';
 import { rankPassages } from './rankPassages.ts';
 import { addExceptions, selectParagraphs } from './selectParagraphs.ts';
 
-const MAX_TOTAL_LENGTH = 11_000;
-const MAX_PASSAGE_COUNT = 16;
+const MAX_TOTAL_LENGTH = 12_000;
+const MAX_PASSAGE_COUNT = 18;
 const LEADING_PASSAGE_COUNT = 3;
 const MAX_LEADING_PASSAGE_LENGTH = 2000;
 const MAX_PASSAGE_LENGTH = 700;
@@ -31,7 +31,11 @@ export async function selectPassages(
     const summary = getVerifiedSummary(candidate);
     const maxLength =
       passages.length < LEADING_PASSAGE_COUNT ? MAX_LEADING_PASSAGE_LENGTH : MAX_PASSAGE_LENGTH;
-    const paragraphIndexes = await selectParagraphs(candidate, `${question} ${summary ?? ''}`, maxLength);
+    const paragraphIndexes = await selectParagraphs(
+      { ...candidate, summary },
+      `${question} ${summary ?? ''}`,
+      maxLength,
+    );
     const passage = {
       ...candidate,
       summary,
