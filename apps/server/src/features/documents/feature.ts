@@ -12,12 +12,15 @@ import type { DescribeRouteOptions } from 'hono-openapi';
 import type { Feature } from '../../feature.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
 import { citizenAccess, createProAccess } from '../auth/citizenAccess.ts';
+import { ConcurrencyLimiter } from '../questions/ConcurrencyLimiter.ts';
 import { analysisJob } from './analysisJob.ts';
 import { deleteExpiredPages } from './deleteExpiredPages.ts';
 import { createDocumentContext, documentsConfigurationSchema } from './documentContext.ts';
 import { getDocument, getDocumentPage } from './getDocument.ts';
 import { uploadDocument } from './uploadDocument.ts';
 
+/** Each upload is held in memory until it is stored. */
+const MAX_ACTIVE_UPLOAD_COUNT = 12;
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
 const UPLOAD_BODY: DescribeRouteOptions['requestBody'] = {
@@ -53,6 +56,7 @@ export const documentsFeature: Feature = {
   },
   createRoutes(serverContext) {
     const context = createDocumentContext(serverContext);
+    const uploadLimiter = new ConcurrencyLimiter(MAX_ACTIVE_UPLOAD_COUNT);
     return [
       defineRoute({
         method: 'POST',
@@ -64,8 +68,10 @@ export const documentsFeature: Feature = {
         status: 202,
         response: documentUploadResponseSchema,
         openApi: { requestBody: UPLOAD_BODY },
-        handleRequest: ({ principal, http, headers }) =>
-          uploadDocument(context, principal.id, http.req.raw, headers['idempotency-key']),
+        async handleRequest({ principal, http, headers }) {
+          using _permit = uploadLimiter.acquirePermit(principal.id);
+          return await uploadDocument(context, principal.id, http.req.raw, headers['idempotency-key']);
+        },
       }),
       defineRoute({
         method: 'GET',

@@ -1,15 +1,26 @@
 import type { DocumentPage, DocumentResponse } from '@legal-rights/contracts/documents';
 import type { ErrorCode } from '@legal-rights/contracts/errors';
-import type { Queryable, Row } from '../../database/database.ts';
+import { getQueryTarget, queryBuilder, type Queryable, type Row } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { getMessageState } from '../messages/serializeMessage.ts';
 import type { DocumentContext } from './documentContext.ts';
 import { parseAnalysis } from './storedAnalysis.ts';
 
-async function getOwnDocument(db: Queryable, userId: string, id: string): Promise<Row<'DocumentUpload'>> {
-  const document = await db.orm.public.DocumentUpload.where({ id })
+const documentQuery = await queryBuilder.prepare({ id: 'pg/uuid@1', userId: 'pg/uuid@1' }, ({ id, userId }) =>
+  queryBuilder.orm.public.DocumentUpload.where({ id })
     .where((row) => row.conversation.some({ userId }))
-    .first();
+    .prepared.first(),
+);
+const analysisMessageQuery = await queryBuilder.prepare(
+  { conversationId: 'pg/uuid@1' },
+  ({ conversationId }) =>
+    queryBuilder.orm.public.Message.where({ conversationId, position: 1 })
+      .select('id', 'status', 'errorCode', 'pendingUntil')
+      .prepared.first(),
+);
+
+async function getOwnDocument(db: Queryable, userId: string, id: string): Promise<Row<'DocumentUpload'>> {
+  const document = await documentQuery.query(getQueryTarget(db), { id, userId });
   if (!document) throw new ApiError('not_found', 'The document does not exist');
   return document;
 }
@@ -21,7 +32,7 @@ export async function getDocument(
 ): Promise<DocumentResponse> {
   const document = await getOwnDocument(context.db, userId, documentId);
   const { conversationId, pageCount, analysisStatus } = document;
-  const message = await context.db.orm.public.Message.where({ conversationId, position: 1 }).first();
+  const message = await analysisMessageQuery.query(context.db.runtime(), { conversationId });
   if (!message) throw new ApiError('not_found', 'The document does not exist');
   const isAbandoned = getMessageState(message, context.clock.now()).errorCode === 'answer_timeout';
   return {
