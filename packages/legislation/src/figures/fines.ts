@@ -18,6 +18,8 @@ export function isFine(figure: Figure, text: string): boolean {
 
 /** Appends the sum to each fine that statute text gives in tax-free minimums: `… [17 000–25 500 грн]`. */
 export function annotateFines(text: string): string {
+  // Most paragraphs have no fine, and extracting their figures is slow.
+  if (!/штраф/i.test(text)) return text;
   const figures = extractFigures(text);
   let annotatedText = '';
   let offset = 0;
