@@ -14,10 +14,10 @@ const LIMITS: Record<string, [cutoff: number, target: number | undefined, regres
     [5, 0.9, 0.9],
     [10, 0.94, 0.94],
   ],
-  'labour-service-faq': [[5, 0.8, 0.75]],
-  'traffic-exam': [[5, 0.93, 0.9]],
-  'traffic-exam-russian': [[5, 0.88, 0.78]],
-  'edge-cases': [[5, undefined, 0.6]],
+  'labour-service-faq': [[5, 0.8, 0.78]],
+  'traffic-exam': [[5, 0.93, 0.93]],
+  'traffic-exam-russian': [[5, 0.88, 0.93]],
+  'edge-cases': [[5, undefined, 0.9]],
 };
 
 function formatHitRates(rows: RankedRow[]): string {

@@ -22,21 +22,24 @@ export interface RankingWeights {
   backgroundWeight: number;
 }
 
-/** Fitted by listwise softmax regression on `evaluation/data/tuning-questions.jsonl`. */
+/**
+ * Signal weights are fitted by listwise softmax regression on `evaluation/data/tuning-questions.jsonl`, and the
+ * rest by grid search. `coreBonus` is 0.3 above its fit, because that file over-represents rare provisions.
+ */
 export const RANKING_WEIGHTS: RankingWeights = {
   withEmbedding: {
-    lexical: 0.64,
-    embedding: 1.27,
-    coreBonus: 1.5,
+    lexical: 0.69,
+    embedding: 1.21,
+    coreBonus: 1.1,
     unannotatedLexical: 1.38,
-    unannotatedBonus: 0.7,
+    unannotatedBonus: 1.1,
   },
   withoutEmbedding: {
-    lexical: 1.18,
+    lexical: 1.15,
     embedding: 0,
-    coreBonus: 1.26,
-    unannotatedLexical: 1.26,
-    unannotatedBonus: -0.8,
+    coreBonus: 0.76,
+    unannotatedLexical: 1.24,
+    unannotatedBonus: -0.96,
   },
   guideBonus: -2,
   categoryBonus: 0.7,
