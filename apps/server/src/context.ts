@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Environment } from './configuration/parseConfiguration.ts';
 import type { ServerConfiguration } from './configuration/serverConfiguration.ts';
 import type { Database } from './database/database.ts';
+import type { ErrorReporter } from './logging/errorReporter.ts';
 
 export interface Clock {
   now(): Date;
@@ -16,6 +17,7 @@ export interface DatabaseContext {
   clock: Clock;
   /** Pass an error as `err`, with a constant message. Users' text must not appear in any field. */
   logger: Logger;
+  errorReporter?: ErrorReporter;
   db: Database;
   /** The connections behind `db`, for libraries and for SQL that Prisma cannot express. */
   pool: Pool;

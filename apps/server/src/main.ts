@@ -1,6 +1,7 @@
 import { chatModelConfigurationSchema, createOpenAiChatModel } from './adapters/chatModel/openAiChatModel.ts';
 import { createTesseractRecognizer, ocrConfigurationSchema } from './adapters/ocr/tesseractRecognizer.ts';
 import { openLegislation } from './adapters/openLegislation.ts';
+import { createSentryReporter, sentryConfigurationSchema } from './adapters/sentryReporter.ts';
 import { createSmtpMailer, smtpConfigurationSchema } from './adapters/smtpMailer.ts';
 import {
   createModelTranscriber,
@@ -23,7 +24,9 @@ await runMain(async () => {
     clock: systemClock,
     features: FEATURES,
     prepareDatabase: migrateDatabase,
+    createErrorReporter: createSentryReporter,
     adapterConfigurationSchemas: [
+      sentryConfigurationSchema,
       speechModelConfigurationSchema,
       storeConfigurationSchema,
       chatModelConfigurationSchema,

@@ -16,21 +16,24 @@ export async function runMain(main: () => Promise<void>): Promise<void> {
 }
 
 /** Shuts the server down gracefully on SIGINT and SIGTERM, and logs a crash without its message. */
-export function handleProcessEvents({ context: { logger }, close }: RunningServer): void {
-  process.on('uncaughtException', (error) => {
-    logger.fatal({ err: error }, 'Uncaught exception');
+export function handleProcessEvents({ context: { logger, errorReporter }, close }: RunningServer): void {
+  async function exitWithFailure(fields: object, message: string): Promise<void> {
+    logger.fatal(fields, message);
+    await errorReporter?.flushReports();
     process.exit(1);
-  });
+  }
+
+  process.on('uncaughtException', (error) => void exitWithFailure({ err: error }, 'Uncaught exception'));
 
   // npm forwards a terminal's signal, so the same signal can arrive twice.
   const { promise: shutdownSignal, resolve } = Promise.withResolvers<NodeJS.Signals>();
   process.on('SIGINT', resolve).on('SIGTERM', resolve);
   void shutdownSignal.then(async (signal) => {
     logger.info({ signal }, 'Shutting down');
-    setTimeout(() => {
-      logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
-      process.exit(1);
-    }, SHUTDOWN_TIMEOUT_MS);
+    setTimeout(
+      () => void exitWithFailure({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out'),
+      SHUTDOWN_TIMEOUT_MS,
+    );
     await close();
     process.exit(0);
   });

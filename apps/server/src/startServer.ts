@@ -1,16 +1,15 @@
 import type { Hono } from 'hono';
-import { PgBoss } from 'pg-boss';
 import { object, type AnyObjectSchema } from 'yup';
 import { parseConfiguration } from './configuration/parseConfiguration.ts';
 import { serverConfigurationSchema } from './configuration/serverConfiguration.ts';
 import type { Adapters, BaseContext, ServerContext } from './context.ts';
-import { createDatabaseContext, type DatabaseContextOptions } from './createDatabaseContext.ts';
+import { createBaseContext } from './createBaseContext.ts';
+import type { DatabaseContextOptions } from './createDatabaseContext.ts';
 import type { Feature } from './feature.ts';
 import { createApp } from './http/createApp.ts';
 import { listenForRequests } from './http/listenForRequests.ts';
 import { startJobs } from './jobs/startJobs.ts';
-
-const JOB_QUEUE_POOL_SIZE = 3;
+import { OperationalError } from './logging/OperationalError.ts';
 
 export interface ServerOptions extends DatabaseContextOptions {
   features: Feature[];
@@ -44,13 +43,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const configuration = parseConfiguration(serverConfigurationSchema, environment);
   await options.prepareDatabase(configuration.DATABASE_URL);
 
-  const jobQueue = new PgBoss({
-    connectionString: configuration.DATABASE_URL,
-    max: JOB_QUEUE_POOL_SIZE,
-    supervise: configuration.RUN_JOBS,
-    schedule: configuration.RUN_JOBS,
-  });
-  const baseContext = { ...createDatabaseContext(options), configuration, jobQueue };
+  const baseContext = createBaseContext(options);
   const close = (): Promise<void> => baseContext.resources.disposeAsync();
   try {
     const context = { ...baseContext, ...(await options.createAdapters(baseContext)) };
@@ -60,10 +53,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       context,
       features.flatMap((feature) => feature.jobs ?? []),
     );
-    const port = await listenForRequests(context, app);
+    const port = await listenForRequests(context, app, {
+      host: configuration.HOST,
+      port: configuration.PORT,
+      variableNames: 'HOST and PORT',
+    });
     context.logger.info({ port }, 'Server started');
     return { app, context, port, close };
   } catch (error) {
+    // `runMain` prints an `OperationalError` as the only line.
+    if (!(error instanceof OperationalError)) baseContext.logger.fatal({ err: error }, 'Start-up failed');
     await close();
     throw error;
   }

@@ -1,16 +1,18 @@
 import { boolean, number, object, string, type InferType } from 'yup';
-import { createUrlSchema, secretSchema } from './variableSchemas.ts';
+import { createUrlSchema, portSchema, secretSchema } from './variableSchemas.ts';
 
 /** Variables that both the server and the commands read. */
 export const commonConfigurationSchema = object({
   DATABASE_URL: createUrlSchema(['postgresql', 'postgres']).required(),
   DATABASE_POOL_SIZE: number().integer().min(2).default(20),
-  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: string()
+    .oneOf(['debug', 'info', 'warn', 'error', 'silent'] as const)
+    .default('info'),
 });
 
 export const serverConfigurationSchema = commonConfigurationSchema.shape({
   HOST: string().default('0.0.0.0'),
-  PORT: number().integer().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   TOKEN_SECRET: secretSchema,
   HASH_SECRET: secretSchema,
   // No default is safe: too low merges all clients into one address, too high lets a client choose its own.

@@ -1,7 +1,9 @@
-import { string, type StringSchema } from 'yup';
+import { number, string, type StringSchema } from 'yup';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_CHARACTER_COUNT = 10;
+
+export const portSchema = number().integer().min(0).max(65_535);
 
 export const secretSchema = string()
   .required()

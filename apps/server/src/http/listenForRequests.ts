@@ -9,9 +9,19 @@ import { OperationalError } from '../logging/OperationalError.ts';
 /** Exceeds the 60 s idle timeout of common load balancers, which would otherwise reuse a closed socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+interface ListeningAddress {
+  host: string;
+  port: number;
+  /** Named in the error when the address cannot be bound. */
+  variableNames: string;
+}
+
 /** Serves `app` until `context.resources` is disposed. Returns the bound port. */
-export async function listenForRequests(context: BaseContext, app: Hono): Promise<number> {
-  const { HOST, PORT } = context.configuration;
+export async function listenForRequests(
+  context: BaseContext,
+  app: Hono,
+  { host, port, variableNames }: ListeningAddress,
+): Promise<number> {
   const handleRequest = getRequestListener(app.fetch);
   // A handler outlives its connection when the client disconnects, and must still store its answer.
   const activeRequests = new Set<Promise<void>>();
@@ -24,9 +34,9 @@ export async function listenForRequests(context: BaseContext, app: Hono): Promis
   });
 
   try {
-    await once(server.listen(PORT, HOST), 'listening');
+    await once(server.listen(port, host), 'listening');
   } catch (error) {
-    throw new OperationalError(`${(error as Error).message}. Check HOST and PORT.`, { cause: error });
+    throw new OperationalError(`${(error as Error).message}. Check ${variableNames}.`, { cause: error });
   }
   context.resources.defer(async () => {
     server.close();

@@ -35,9 +35,18 @@ function createValidators(route: Route): MiddlewareHandler[] {
   );
 }
 
+function limitBody(maxBodyBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBodyBytes,
+    onError: () => {
+      throw new ApiError('payload_too_large', `The request body must be at most ${maxBodyBytes} bytes`);
+    },
+  });
+}
+
 /** Adds a route's pipeline: OpenAPI description, access check, body limit, validation, handler. */
 export function registerRoute(app: Hono, context: ServerContext, route: Route, tag: string): void {
-  const { status = 200, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = route;
+  const { status = 200 } = route;
   const handlers: MiddlewareHandler[] = [
     describeRoute({
       summary: route.summary,
@@ -53,12 +62,7 @@ export function registerRoute(app: Hono, context: ServerContext, route: Route, t
       http.set('principal', await route.access.authenticateRequest(context, http));
       await next();
     },
-    bodyLimit({
-      maxSize: maxBodyBytes,
-      onError: () => {
-        throw new ApiError('payload_too_large', `The request body must be at most ${maxBodyBytes} bytes`);
-      },
-    }),
+    ...(route.method === 'GET' ? [] : [limitBody(route.maxBodyBytes)]),
     ...createValidators(route),
     async (http) => {
       const result = await route.handleRequest({

@@ -3,7 +3,7 @@ import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { ApiError } from './ApiError.ts';
 
-function convertToApiError(error: Error): ApiError {
+export function convertToApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
   // Hono's body parsers throw 400, and its CSRF middleware 403.
   if (error instanceof HTTPException && error.status === 400) {

@@ -1,10 +1,24 @@
-import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import {
+  destination as createDestination,
+  multistream,
+  pino,
+  stdTimeFunctions,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+} from 'pino';
+import type { ErrorReporter } from './errorReporter.ts';
 import { serializeError } from './serializeError.ts';
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream = createDestination(),
+  errorReporter?: ErrorReporter,
+): Logger {
   return pino(
     {
-      level,
+      // `errorReporter` also works when the log is silent.
+      level: level === 'silent' ? 'error' : level,
       timestamp: stdTimeFunctions.isoTime,
       serializers: { err: (error) => serializeError(error) },
       hooks: {
@@ -14,6 +28,9 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
         },
       },
     },
-    destination,
+    multistream([
+      { level, stream: destination },
+      ...(errorReporter ? [{ level: 'error', stream: errorReporter }] : []),
+    ]),
   );
 }

@@ -28,8 +28,8 @@ function createKey(context: BaseContext, limitName: string, subject: string): st
   return `${computeHmac(context, subject)}:${limitName}`;
 }
 
-function createLimitError(limit: RateLimit, state: RateLimiterRes): ApiError {
-  return new ApiError('rate_limited', `Rate limit ${limit.name} is exceeded`, {
+export function createLimitError(limitName: string, state: RateLimiterRes): ApiError {
+  return new ApiError('rate_limited', `Rate limit ${limitName} is exceeded`, {
     retryAfterSeconds: Math.ceil(state.msBeforeNext / 1000),
   });
 }
@@ -43,14 +43,14 @@ export async function consumeRateLimit(
   try {
     await createLimiter(context, limit).consume(createKey(context, limit.name, subject));
   } catch (error) {
-    throw error instanceof RateLimiterRes ? createLimitError(limit, error) : error;
+    throw error instanceof RateLimiterRes ? createLimitError(limit.name, error) : error;
   }
 }
 
 /** Throws `rate_limited` when no points remain. Counts nothing. */
 export async function checkRateLimit(context: BaseContext, limit: RateLimit, subject: string): Promise<void> {
   const state = await createLimiter(context, limit).get(createKey(context, limit.name, subject));
-  if (state?.remainingPoints === 0) throw createLimitError(limit, state);
+  if (state?.remainingPoints === 0) throw createLimitError(limit.name, state);
 }
 
 /** Counts `points` events, or refunds them when negative, without enforcing the limit. */

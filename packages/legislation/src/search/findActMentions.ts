@@ -46,17 +46,20 @@ function createWordMatcher(nameWord: string): (word: string) => boolean {
 const ACT_NAMES = ACTS_IN_FORCE.flatMap((act) =>
   getActNames(act).map((name) => ({
     actId: act.actId,
+    initial: tokenize(name)[0]?.word[0],
     matchers: tokenize(name).map(({ word }) => createWordMatcher(word)),
   })),
 ).sort((left, right) => right.matchers.length - left.matchers.length);
+
+const ACT_NAMES_BY_INITIAL = Map.groupBy(ACT_NAMES, ({ initial }) => initial);
 
 /** Finds the names of catalog acts in normalized text, in any grammatical case, in Ukrainian or Russian. */
 export function findActMentions(text: string): ActMention[] {
   const tokens = tokenize(text);
   const mentions: ActMention[] = [];
-  tokens.forEach(({ start }, tokenIndex) => {
+  tokens.forEach(({ word, start }, tokenIndex) => {
     if (start < (mentions.at(-1)?.end ?? 0)) return;
-    const name = ACT_NAMES.find(({ matchers }) =>
+    const name = ACT_NAMES_BY_INITIAL.get(word[0])?.find(({ matchers }) =>
       matchers.every((matchesWord, offset) => matchesWord(tokens[tokenIndex + offset]?.word ?? '')),
     );
     if (name)

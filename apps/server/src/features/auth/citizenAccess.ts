@@ -1,18 +1,19 @@
-import type { Database, Row } from '../../database/database.ts';
+import type { Row } from '../../database/database.ts';
 import type { Access } from '../../http/access.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { memoizeByObject } from '../../memoizeByObject.ts';
 import { assertProPlan, type LockedErrorCode } from '../quota/plan.ts';
 import { verifyToken } from './tokens.ts';
 
-// Every request runs this query, and preparing it halves its CPU time.
-const prepareSessionQuery = memoizeByObject((db: Database) =>
-  db.prepare({ id: 'pg/uuid@1' }, ({ id }) =>
-    db.orm.public.Session.where((session) => session.id.eq(id))
-      .include('user')
-      .prepared.first(),
-  ),
-);
+/** Every request runs this query, and through Prisma it takes three times the CPU time. */
+const SESSION_QUERY = {
+  name: 'findSession',
+  text: `
+    SELECT "acknowledgedGeneration", "User".id, "authUid", phone, email, "displayName", plan, "proExpiresAt",
+      locale, "User"."createdAt"
+    FROM "Session" JOIN "User" ON "User".id = "userId" WHERE "Session".id = $1`,
+};
+
+type SessionRow = Row<'User'> & Pick<Row<'Session'>, 'acknowledgedGeneration'>;
 
 /** A signed-in citizen. The session is read on every request, so sign-out and deletion apply at once. */
 export const citizenAccess: Access<Row<'User'>> = {
@@ -20,16 +21,16 @@ export const citizenAccess: Access<Row<'User'>> = {
   async authenticateRequest(context, http) {
     const token = /^Bearer +(\S+)$/i.exec(http.req.header('Authorization') ?? '')?.[1] ?? '';
     const { sid, generation } = await verifyToken(context, 'access', token);
-    const sessionQuery = await prepareSessionQuery(context.db);
-    const session = await sessionQuery.query(context.db.runtime(), { id: sid });
+    const [session] = (await context.pool.query<SessionRow>({ ...SESSION_QUERY, values: [sid] })).rows;
     if (!session) throw new ApiError('unauthorized', 'The session has been revoked');
-    if (session.acknowledgedGeneration < generation) {
+    const { acknowledgedGeneration, ...user } = session;
+    if (acknowledgedGeneration < generation) {
       await context.db.orm.public.Session.where({ id: sid })
         .where((row) => row.acknowledgedGeneration.lt(generation))
         .updateAndCount({ acknowledgedGeneration: generation });
     }
-    http.set('userId', session.userId);
-    return session.user;
+    http.set('userId', user.id);
+    return user;
   },
 };
 

@@ -4,7 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subHours } from 'date-fns/subHours';
-import type { ServerContext } from '../../context.ts';
+import type { BaseContext } from '../../context.ts';
 import type { Transaction } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { computeHmac } from '../../security/computeHmac.ts';
@@ -27,7 +27,7 @@ export function generateCode(): string {
 
 /** Replaces the subject's previous code and keeps its failure count. */
 export async function storeCode(
-  context: ServerContext,
+  context: BaseContext,
   { subject, target, code }: VerificationCode,
 ): Promise<CodeResponse> {
   const values = {
@@ -43,7 +43,7 @@ export async function storeCode(
 
 /** Accepts a code once. Throws `code_invalid`, `code_expired` or `code_attempts_exceeded`. */
 export async function redeemCode(
-  context: ServerContext,
+  context: BaseContext,
   { subject, target, code }: VerificationCode,
 ): Promise<void> {
   const now = context.clock.now();
@@ -74,7 +74,7 @@ export async function redeemCode(
 }
 
 export async function deleteCode(
-  context: ServerContext,
+  context: BaseContext,
   transaction: Transaction,
   subject: string,
 ): Promise<void> {
@@ -84,7 +84,7 @@ export async function deleteCode(
 }
 
 /** Keeps an expired code for as long as its failure count can apply. */
-export async function deleteExpiredCodes(context: ServerContext): Promise<void> {
+export async function deleteExpiredCodes(context: BaseContext): Promise<void> {
   const cutoff = subHours(context.clock.now(), FAILURE_WINDOW_HOURS);
   await context.db.orm.public.VerificationCode.where((code) => code.expiresAt.lt(cutoff)).deleteAndCount();
 }

@@ -1,8 +1,16 @@
 import type { Conversation } from '@legal-rights/contracts/conversations';
-import type { Queryable, Row } from '../../database/database.ts';
+import { getQueryTarget, queryBuilder, type Queryable, type Row } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
 type ConversationRecord = Row<'Conversation'> & { document: { id: string } | null };
+
+const conversationQuery = await queryBuilder.prepare(
+  { id: 'pg/uuid@1', userId: 'pg/uuid@1' },
+  ({ id, userId }) =>
+    queryBuilder.orm.public.Conversation.where({ id, userId, deletedAt: null })
+      .include('document', (document) => document.select('id'))
+      .prepared.first(),
+);
 
 /** Throws `not_found` for a missing, deleted or another user's conversation. */
 export async function getConversation(
@@ -10,9 +18,7 @@ export async function getConversation(
   userId: string,
   id: string,
 ): Promise<ConversationRecord> {
-  const conversation = await db.orm.public.Conversation.where({ id, userId, deletedAt: null })
-    .include('document', (document) => document.select('id'))
-    .first();
+  const conversation = await conversationQuery.query(getQueryTarget(db), { id, userId });
   if (!conversation) throw new ApiError('not_found', 'The conversation does not exist');
   return conversation;
 }

@@ -5,6 +5,7 @@ import {
   lawyerQuerySchema,
   lawyerSchema,
 } from '@legal-rights/contracts/lawyers';
+import { coalesceCalls } from '../../coalesceCalls.ts';
 import type { Feature } from '../../feature.ts';
 import { publicAccess } from '../../http/access.ts';
 import { ApiError } from '../../http/ApiError.ts';
@@ -14,6 +15,9 @@ import { createPhotoResponse, PHOTO_RESPONSES } from './lawyerPhotos.ts';
 import { findLawyer, listLawyerCities, listLawyers } from './listedLawyers.ts';
 import { createOperatorRoutes } from './operatorRoutes.ts';
 import { LISTED_LAWYER } from './selectLawyers.ts';
+
+const getLawyerPage = coalesceCalls(listLawyers);
+const getLawyerCities = coalesceCalls(listLawyerCities);
 
 /** The directory needs no account, so that a shared link opens for anyone. */
 export const lawyersFeature: Feature = {
@@ -26,7 +30,7 @@ export const lawyersFeature: Feature = {
       access: publicAccess,
       query: lawyerQuerySchema,
       response: lawyerPageSchema,
-      handleRequest: ({ query, http }) => listLawyers(context, query, getPublicOrigin(context, http)),
+      handleRequest: ({ query, http }) => getLawyerPage(context, query, getPublicOrigin(context, http)),
     }),
     defineRoute({
       method: 'GET',
@@ -34,7 +38,7 @@ export const lawyersFeature: Feature = {
       summary: 'List the cities that have a verified, active lawyer',
       access: publicAccess,
       response: lawyerCitiesSchema,
-      handleRequest: () => listLawyerCities(context),
+      handleRequest: () => getLawyerCities(context),
     }),
     defineRoute({
       method: 'GET',

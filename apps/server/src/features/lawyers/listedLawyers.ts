@@ -1,10 +1,15 @@
 import { idSchema } from '@legal-rights/contracts/fields';
 import type { Lawyer, LawyerCities, LawyerPage, LawyerQuery } from '@legal-rights/contracts/lawyers';
 import type { DatabaseContext } from '../../context.ts';
+import { queryBuilder } from '../../database/database.ts';
 import { splitPage } from '../../database/splitPage.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { LISTED_LAWYER, selectLawyers } from './selectLawyers.ts';
 import { serializeLawyer } from './serializeLawyer.ts';
+
+const lawyerQuery = await queryBuilder.prepare({ id: 'pg/uuid@1' }, ({ id }) =>
+  queryBuilder.orm.public.Lawyer.where({ id, ...LISTED_LAWYER }).prepared.first(),
+);
 
 function decodeCursor(cursor: string): { yearsPractice: number; id: string } {
   const [, years, id] = /^(\d{1,2})_(.+)$/.exec(cursor) ?? [];
@@ -33,7 +38,7 @@ export async function findLawyer(
   id: string,
   origin: string,
 ): Promise<Lawyer | null> {
-  const row = await context.db.orm.public.Lawyer.where({ id, ...LISTED_LAWYER }).first();
+  const row = await lawyerQuery.query(context.db.runtime(), { id });
   return row && serializeLawyer(row, origin);
 }
 

@@ -10,6 +10,7 @@ import {
 import type { Feature } from '../../feature.ts';
 import { publicAccess } from '../../http/access.ts';
 import { defineRoute } from '../../http/defineRoute.ts';
+import { limitRequests } from '../../http/limitRequests.ts';
 import { legislationConfigurationSchema } from './configuration.ts';
 import { getProvision } from './getProvision.ts';
 import { listActs } from './listActs.ts';
@@ -18,11 +19,16 @@ import { importMissingActsJob, updateLegislationJob } from './updateLegislationJ
 /** How soon a replica serves an act that another process imported. */
 const REFRESH_INTERVAL_MS = 30_000;
 const MAX_CHECK_ENTRY_BYTES = 128;
+/** Validating a full request takes as long as dozens of reads. */
+const CHECKS_PER_MINUTE = 120;
 
 export const legislationFeature: Feature = {
   name: 'Legislation',
   configurationSchema: legislationConfigurationSchema,
   jobs: [updateLegislationJob, importMissingActsJob],
+  configureApp(app, context) {
+    app.use('/provisions/changes', limitRequests(context, CHECKS_PER_MINUTE));
+  },
   start({ legislation, logger, resources }) {
     resources.use(
       setInterval(() => {

@@ -3,8 +3,13 @@ import { createProvisionId } from '@legal-rights/content/sources';
 import type { ProvisionQuery, ProvisionResponse } from '@legal-rights/contracts/legislation';
 import { describeProvision, type IndexedProvision } from '@legal-rights/legislation/search';
 import type { ServerContext } from '../../context.ts';
+import { queryBuilder } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { findProvisionVersion } from './actStore.ts';
+
+const actQuery = await queryBuilder.prepare({ actId: 'pg/text@1' }, ({ actId }) =>
+  queryBuilder.orm.public.Act.where({ actId }).select('confirmedAt').prepared.first(),
+);
 
 function getWordingStatus(
   wording: IndexedProvision,
@@ -27,7 +32,7 @@ export async function getProvision(
   const wording = version ? describeProvision(version.provision, version.editionDate) : current;
   if (!wording) throw new ApiError('not_found', 'The provision does not exist');
 
-  const record = await context.db.orm.public.Act.where({ actId }).first();
+  const record = await actQuery.query(context.db.runtime(), { actId });
   return {
     act: wording.actTitle,
     actId,

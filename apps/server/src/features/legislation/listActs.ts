@@ -1,6 +1,7 @@
 import { ACTS_IN_FORCE, getActUrl } from '@legal-rights/content/acts';
 import type { ActListResponse } from '@legal-rights/contracts/legislation';
 import type { ActStatus } from '@legal-rights/contracts/legislationReport';
+import { coalesceCalls } from '../../coalesceCalls.ts';
 import type { DatabaseContext } from '../../context.ts';
 import { loadActRecords } from './actStore.ts';
 
@@ -22,7 +23,7 @@ export async function listActStatuses(context: DatabaseContext): Promise<ActStat
 }
 
 /** The public list of sources, without the operator's fields. */
-export async function listActs(context: DatabaseContext): Promise<ActListResponse> {
+export const listActs = coalesceCalls(async (context: DatabaseContext): Promise<ActListResponse> => {
   const acts = (await listActStatuses(context))
     .filter(({ isRepealed }) => !isRepealed)
     .map(({ actId, title, url, editionDate, confirmedAt }) => ({
@@ -33,4 +34,4 @@ export async function listActs(context: DatabaseContext): Promise<ActListRespons
       confirmedAt,
     }));
   return { acts };
-}
+});

@@ -6,7 +6,10 @@ import type { Row } from '../../database/database.ts';
 export type MessageRecord = Row<'Message'> & { report: Row<'Report'> | null };
 
 /** A message that a crashed server left pending reads as failed, even before the job has updated it. */
-export function getMessageState(message: Row<'Message'>, now: Date): Pick<Message, 'status' | 'errorCode'> {
+export function getMessageState(
+  message: Pick<Row<'Message'>, 'status' | 'errorCode' | 'pendingUntil'>,
+  now: Date,
+): Pick<Message, 'status' | 'errorCode'> {
   return message.pendingUntil && message.pendingUntil <= now
     ? { status: 'failed', errorCode: 'answer_timeout' }
     : { status: message.status, errorCode: message.errorCode as ErrorCode | null };

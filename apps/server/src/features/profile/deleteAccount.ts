@@ -4,8 +4,8 @@ import { deleteRateLimits } from '../../security/rateLimits.ts';
 import { deleteCode } from '../auth/verificationCodes.ts';
 
 /** Deletes every row about the user. Codes, rate limits and jobs have no foreign key; all else cascades. */
-export function deleteAccount(context: ServerContext, userId: string): Promise<void> {
-  return runUserTransaction(context, userId, async ({ transaction, user }) => {
+export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  await runUserTransaction(context, userId, async ({ transaction, user }) => {
     for (const subject of [user.id, user.phone]) {
       await deleteCode(context, transaction, subject);
       await deleteRateLimits(context, transaction, subject);
@@ -15,4 +15,6 @@ export function deleteAccount(context: ServerContext, userId: string): Promise<v
     );
     await transaction.orm.public.User.where({ id: userId }).deleteAndCount();
   });
+  // Lets the operator repeat the deletion after restoring a backup.
+  context.logger.info({ userId }, 'Account deleted');
 }

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/ApiError.ts';
 export const RETRY_AFTER_SECONDS = 5;
 const MAX_USER_SHARE = 0.25;
 
-/** Bounds the answers that one process generates at once. It has no queue: waiting would only end in a timeout. */
+/** Bounds the answers or uploads that one process handles at once. It has no queue: waiting would only end in a timeout. */
 export class ConcurrencyLimiter {
   readonly #permits = new Set<{ userId: string }>();
   readonly #maxCount: number;
@@ -18,7 +18,7 @@ export class ConcurrencyLimiter {
     const userPermitCount = [...this.#permits].filter((permit) => permit.userId === userId).length;
     const maxUserPermitCount = Math.max(QUESTION_LIMITS.free, this.#maxCount * MAX_USER_SHARE);
     if (this.#permits.size >= this.#maxCount || userPermitCount >= maxUserPermitCount) {
-      throw new ApiError('model_busy', 'The concurrency limit for answers is reached', {
+      throw new ApiError('model_busy', 'The concurrency limit is reached', {
         retryAfterSeconds: RETRY_AFTER_SECONDS,
       });
     }

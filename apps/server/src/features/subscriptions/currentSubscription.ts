@@ -1,5 +1,16 @@
 import type { Subscription } from '@legal-rights/contracts/subscriptions';
-import type { Queryable } from '../../database/database.ts';
+import { getQueryTarget, queryBuilder, type Queryable } from '../../database/database.ts';
+
+const subscriptionQuery = await queryBuilder.prepare(
+  { userId: 'pg/uuid@1', now: 'pg/timestamptz-date@1' },
+  ({ userId, now }) =>
+    queryBuilder.orm.public.Subscription.where({ userId, isSuperseded: false })
+      .where(({ status }) => status.neq('expired'))
+      .where(({ expiresAt }) => expiresAt.gt(now))
+      .orderBy(({ expiresAt }) => expiresAt.desc())
+      .select('store', 'productId', 'status', 'expiresAt')
+      .prepared.first(),
+);
 
 /** The subscription that gives the user access for the longest time after `now`. */
 export async function findCurrentSubscription(
@@ -7,12 +18,7 @@ export async function findCurrentSubscription(
   userId: string,
   now: Date,
 ): Promise<Subscription | null> {
-  const row = await db.orm.public.Subscription.where({ userId, isSuperseded: false })
-    .where(({ status }) => status.neq('expired'))
-    .where(({ expiresAt }) => expiresAt.gt(now))
-    .orderBy(({ expiresAt }) => expiresAt.desc())
-    .select('store', 'productId', 'status', 'expiresAt')
-    .first();
+  const row = await subscriptionQuery.query(getQueryTarget(db), { userId, now });
   return row && { ...row, expiresAt: row.expiresAt.toISOString() };
 }
 

@@ -1,5 +1,6 @@
 import { findUnsupportedFigures } from '@legal-rights/legislation/figures';
 import type { LegislationIndex, SearchResult } from '@legal-rights/legislation/search';
+import { memoizeByObject } from '../../../memoizeByObject.ts';
 import { getParagraphTexts, getSourceTexts, type Passage } from './passage.ts';
 import { rankPassages } from './rankPassages.ts';
 import { addExceptions, selectParagraphs } from './selectParagraphs.ts';
@@ -10,12 +11,20 @@ const LEADING_PASSAGE_COUNT = 3;
 const MAX_LEADING_PASSAGE_LENGTH = 2000;
 const MAX_PASSAGE_LENGTH = 700;
 
+/** By provision, then by paragraph indexes and summary. The check is slow and does not depend on the question. */
+const getSummaryVerdicts = memoizeByObject(() => new Map<string, boolean>());
+
 /** Returns the rule's summary when its own paragraphs support every figure in it. */
 function getVerifiedSummary(passage: Passage): string | undefined {
   const summary = passage.rule?.summary;
   if (!summary || passage.paragraphIndexes.length === 0) return summary;
-  const sourceTexts = getSourceTexts({ ...passage, summary: undefined });
-  return findUnsupportedFigures(summary, sourceTexts).length === 0 ? summary : undefined;
+  const verdicts = getSummaryVerdicts(passage.provision);
+  const key = `${passage.paragraphIndexes.join()} ${summary}`;
+  if (!verdicts.has(key)) {
+    const sourceTexts = getSourceTexts({ ...passage, summary: undefined });
+    verdicts.set(key, findUnsupportedFigures(summary, sourceTexts).length === 0);
+  }
+  return verdicts.get(key) ? summary : undefined;
 }
 
 /** Reduces search results to the text that an answer needs, most relevant first. */
