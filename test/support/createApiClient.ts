@@ -5,7 +5,7 @@ export interface ApiResponse {
   body: unknown;
 }
 
-/** Sends `body` as JSON, unless it is FormData or a Blob. */
+/** Sends `body` as JSON, unless it is a form or a Blob. */
 export type ApiClient = (
   method: string,
   path: string,
@@ -13,8 +13,14 @@ export type ApiClient = (
   headers?: Record<string, string>,
 ) => Promise<ApiResponse>;
 
-function encodeBody(body: unknown): FormData | Blob | undefined {
-  if (body === undefined || body instanceof FormData || body instanceof Blob) return body;
+function encodeBody(body: unknown): FormData | URLSearchParams | Blob | undefined {
+  if (
+    body === undefined ||
+    body instanceof FormData ||
+    body instanceof URLSearchParams ||
+    body instanceof Blob
+  )
+    return body;
   return new Blob([JSON.stringify(body)], { type: 'application/json' });
 }
 
