@@ -1,9 +1,17 @@
-import { captureException, captureMessage, init, setUser, type ErrorEvent } from '@sentry/react-native';
+import { captureEvent, captureException, init, setUser, type ErrorEvent } from '@sentry/react-native';
 import type { Monitoring } from './monitoring';
 
-/** Exception messages, breadcrumbs and request data can embed what the user typed. Stack traces cannot. */
+/** Exception messages, breadcrumbs and request data can embed what the user typed. */
 function removeUserText(event: ErrorEvent): ErrorEvent {
-  for (const exception of event.exception?.values ?? []) delete exception.value;
+  for (const exception of event.exception?.values ?? []) {
+    delete exception.value;
+    // The SDK parses the lines of a message as frames too, such as a map link. A real frame has a position.
+    exception.stacktrace &&= {
+      frames: exception.stacktrace.frames?.filter(({ colno }) => colno !== undefined),
+    };
+  }
+  // A thrown string also becomes the event's message.
+  if (event.exception) delete event.message;
   return { ...event, breadcrumbs: undefined, extra: undefined, request: undefined };
 }
 
@@ -18,7 +26,8 @@ export function createSentryMonitoring(dsn: string | undefined): Monitoring {
       captureException(error);
     },
     reportFailedCall({ route, reason, status }) {
-      captureMessage(`${route} failed: ${reason}`, {
+      captureEvent({
+        message: `${route} failed: ${reason}`,
         level: 'warning',
         tags: { route, reason, status },
         fingerprint: [route, reason],
