@@ -15,4 +15,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default is one less than the number of cores, which leaves half of a 2-core machine idle.
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};

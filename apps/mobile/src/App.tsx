@@ -12,6 +12,7 @@ import { AppRuntime } from './runtime/AppRuntime';
 import { RuntimeContext } from './runtime/hooks';
 import type { AppServices } from './runtime/services';
 import { BackgroundTasks } from './shell/BackgroundTasks';
+import { ErrorBoundary } from './shell/ErrorBoundary';
 import { LaunchFailure } from './shell/LaunchFailure';
 import { NoticeSnackbar } from './shell/NoticeSnackbar';
 import { DARK_THEME, LIGHT_THEME } from './ui';
@@ -44,11 +45,13 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               {runtime ? (
                 <>
                   <AppNavigation />
-                  <BackgroundTasks />
+                  <ErrorBoundary isHeadless onError={(error) => services.monitoring.reportError(error)}>
+                    <BackgroundTasks />
+                  </ErrorBoundary>
                   <NoticeSnackbar />
                 </>
               ) : (
-                <LaunchFailure onRetry={startRuntime} />
+                <LaunchFailure services={services} onRetry={startRuntime} />
               )}
             </PaperProvider>
           </RuntimeContext>

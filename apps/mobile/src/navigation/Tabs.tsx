@@ -40,7 +40,9 @@ export const Tabs = createBottomTabNavigator({
           fontWeight: 'normal',
           fontSize: 11,
           lineHeight: 18,
-          marginHorizontal: -SPACING.xs,
+          // Extends the label through the item's padding. `maxWidth` replaces the web default of 100%.
+          marginHorizontal: -SPACING.sm,
+          maxWidth: '150%',
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: SPACING.xs, elevation: 0 },
       }}

@@ -4,6 +4,8 @@ import { ErrorState, Screen } from '../ui';
 
 interface Props {
   onError: (error: unknown) => void;
+  /** Renders nothing after an error, for children that have no UI. */
+  isHeadless?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.isHeadless) return null;
     return (
       <Screen>
         <ErrorState

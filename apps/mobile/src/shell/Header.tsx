@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SosButton } from '../features/sos/SosButton';
-import { Row, SPACING, Text } from '../ui';
+import { HEADER_HEIGHT, MAX_PINNED_FONT_SCALE, Row, SPACING, Text } from '../ui';
 import { BackButton } from './BackButton';
 
-const MAX_TITLE_SCALE = 1.4;
+interface Props {
+  title: string;
+  isRoot: boolean;
+  action: ReactNode;
+}
 
-export function Header({ title, isRoot }: { title: string; isRoot: boolean }): ReactElement {
+export function Header({ title, isRoot, action }: Props): ReactElement {
   return (
     <Row gap="xs" style={[styles.header, isRoot && styles.rootHeader]}>
       {!isRoot && <BackButton />}
@@ -14,18 +17,23 @@ export function Header({ title, isRoot }: { title: string; isRoot: boolean }): R
         role="heading"
         variant={isRoot ? 'title' : 'heading'}
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </Text>
-      <SosButton />
+      {action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingLeft: SPACING.xs, paddingRight: SPACING.lg, paddingVertical: SPACING.xs },
+  header: {
+    minHeight: HEADER_HEIGHT,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
   rootHeader: { paddingLeft: SPACING.lg },
   title: { flex: 1 },
 });

@@ -1,13 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../runtime/hooks';
+import { HEADER_HEIGHT } from '../ui';
 
 const NOTICE_DURATION_MS = 4000;
 
 export const NoticeSnackbar = observer(function NoticeSnackbar(): ReactElement | null {
   const { notice } = useRuntime();
+  const { top } = useSafeAreaInsets();
   const text = notice.get();
   if (text === null) return null;
   return (
@@ -17,12 +19,10 @@ export const NoticeSnackbar = observer(function NoticeSnackbar(): ReactElement |
       elevation={0}
       duration={NOTICE_DURATION_MS}
       onDismiss={() => notice.set(null)}
-      wrapperStyle={styles.wrapper}
+      // At the bottom it would be behind the keyboard or cover a footer's buttons.
+      wrapperStyle={{ top: top + HEADER_HEIGHT, bottom: 'auto' }}
     >
       {text}
     </Snackbar>
   );
 });
-
-// Clears the tab bar and the composer.
-const styles = StyleSheet.create({ wrapper: { bottom: 96 } });

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SosButton } from '../features/sos/SosButton';
+import { useStartSos } from '../features/sos/useStartSos';
 import { useServices } from '../runtime/hooks';
 import { Column } from '../ui';
+import { DialogHost } from './DialogHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Header } from './Header';
 import { OfflineBanner } from './OfflineBanner';
@@ -17,6 +20,7 @@ interface Props {
 /** Wraps every screen. The header is outside the error boundary, so it works after the screen has crashed. */
 export function ScreenFrame({ title = '', placement, children }: Props): ReactElement {
   const { monitoring } = useServices();
+  const startSos = useStartSos();
   const windowInsets = useSafeAreaInsets();
   const insets = placement === 'tab' ? { ...windowInsets, bottom: 0 } : windowInsets;
   return (
@@ -27,10 +31,12 @@ export function ScreenFrame({ title = '', placement, children }: Props): ReactEl
       style={[styles.frame, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Column isFlexible style={styles.content}>
-        <Header title={title} isRoot={placement !== 'pushed'} />
+        <Header title={title} isRoot={placement !== 'pushed'} action={<SosButton onPress={startSos} />} />
         <OfflineBanner />
         <SafeAreaInsetsContext value={insets}>
-          <ErrorBoundary onError={(error) => monitoring.reportError(error)}>{children}</ErrorBoundary>
+          <DialogHost onSosPress={startSos}>
+            <ErrorBoundary onError={(error) => monitoring.reportError(error)}>{children}</ErrorBoundary>
+          </DialogHost>
         </SafeAreaInsetsContext>
       </Column>
     </KeyboardAvoidingView>

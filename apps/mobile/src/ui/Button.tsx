@@ -6,6 +6,7 @@ import { Row } from './layout';
 import type { ColorName } from './palette';
 import { Text } from './Text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Variant = 'primary' | 'secondary' | 'text' | 'danger';
 
@@ -35,6 +36,7 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <TouchableRipple
@@ -54,7 +56,7 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={colors[foreground]} />
         ) : (
-          icon && <Icon name={icon} color={foreground} size={20} />
+          icon && !isTextLarge && <Icon name={icon} color={foreground} size={20} />
         )}
         <Text variant="strong" color={foreground} style={styles.label}>
           {label}

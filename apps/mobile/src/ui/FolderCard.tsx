@@ -4,8 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { TONES, type Tone } from './palette';
-import { Text } from './Text';
-import { RADIUS, SPACING, useColors } from './theme';
+import { MaxFontScaleContext, Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, RADIUS, SPACING, useColors } from './theme';
 
 interface Props {
   /** Text of the index tab, shown in upper case. */
@@ -53,7 +53,9 @@ export function FolderCard({
             <Path d="M0 0h2q4 0 6 4l14 26H0z" fill={colors[background]} />
           </Svg>
         </View>
-        <View style={styles.accessory}>{accessory}</View>
+        <View style={styles.accessory}>
+          <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{accessory}</MaxFontScaleContext>
+        </View>
       </Row>
       <Column
         gap={isPadded ? 'md' : undefined}
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
   // The overlap hides the antialiasing seam between the tab and its slanted edge.
   tabEdge: { width: 22, marginLeft: -1 },
   label: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.6 },
-  accessory: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end', justifyContent: 'center' },
+  accessory: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'center' },
   body: { flexGrow: 1, borderRadius: RADIUS, borderTopLeftRadius: 0, overflow: 'hidden' },
   padded: { padding: SPACING.lg },
 });

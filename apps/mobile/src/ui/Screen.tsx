@@ -2,7 +2,8 @@ import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Divider } from './layout';
-import { SPACING, useColors } from './theme';
+import { MaxFontScaleContext } from './Text';
+import { MAX_PINNED_FONT_SCALE, SPACING, useColors } from './theme';
 
 export type ScrollViewHandle = ComponentRef<typeof ScrollView>;
 
@@ -49,7 +50,7 @@ export function Screen({ isScrollable = true, footer, scrollRef, children }: Pro
         <View style={{ backgroundColor: colors.surface, paddingBottom: bottom }}>
           <Divider />
           <Column gap="sm" style={styles.footer}>
-            {footer}
+            <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </Column>
         </View>
       ) : null}

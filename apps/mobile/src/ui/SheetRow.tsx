@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { SPACING, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface Props {
   title: string;
@@ -17,6 +18,8 @@ interface Props {
   isDanger?: boolean;
   /** Makes the row a radio button with this state. */
   isChecked?: boolean;
+  /** Makes the row a disclosure button with this state. */
+  isExpanded?: boolean;
   onPress?: () => unknown;
 }
 
@@ -28,17 +31,23 @@ export function SheetRow({
   trailing,
   isDanger,
   isChecked,
+  isExpanded,
   onPress,
 }: Props): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const isRadio = isChecked !== undefined;
   const hasChevron = onPress !== undefined && trailing === undefined && !isRadio;
+  const isDisclosure = isExpanded !== undefined;
+  const disclosureIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <Row gap="md" style={[styles.row, { borderTopColor: colors.divider }]}>
       {isRadio && <Icon name={isChecked ? 'radiobox-marked' : 'radiobox-blank'} />}
-      {icon && <Icon name={icon} color={isDanger ? 'dangerText' : 'primary'} />}
+      {icon && !isTextLarge && <Icon name={icon} color={isDanger ? 'dangerText' : 'primary'} />}
       <Column isFlexible>
-        <Text color={isDanger ? 'dangerText' : 'text'}>{title}</Text>
+        <Text variant={isDisclosure ? 'strong' : 'body'} color={isDanger ? 'dangerText' : 'text'}>
+          {title}
+        </Text>
         {description !== undefined && <Text variant="secondary">{description}</Text>}
         {detail !== undefined && (
           <Text variant="mono" style={styles.detail}>
@@ -46,12 +55,21 @@ export function SheetRow({
           </Text>
         )}
       </Column>
-      {hasChevron ? <Icon name="chevron-right" color="outline" /> : trailing}
+      {hasChevron ? (
+        <Icon name={isDisclosure ? disclosureIcon : 'chevron-right'} color="outline" />
+      ) : (
+        trailing
+      )}
     </Row>
   );
   if (!onPress) return content;
   return (
-    <TouchableRipple role={isRadio ? 'radio' : 'button'} aria-checked={isChecked} onPress={() => onPress()}>
+    <TouchableRipple
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isChecked}
+      aria-expanded={isExpanded}
+      onPress={() => onPress()}
+    >
       {content}
     </TouchableRipple>
   );

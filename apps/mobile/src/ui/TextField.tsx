@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { TextInput } from 'react-native-paper';
 import { Column } from './layout';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { MAX_FONT_SCALE, useColors } from './theme';
 
 export interface TextFieldProps extends Omit<
   ComponentProps<typeof TextInput>,
@@ -22,6 +22,7 @@ export function TextField({ label, hint, errorMessage, style, ...inputProps }: T
         {label}
       </Text>
       <TextInput
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={[{ backgroundColor: colors.surface }, style]}
         mode="outlined"

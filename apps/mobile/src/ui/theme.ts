@@ -5,6 +5,10 @@ import { DARK_COLORS, LIGHT_COLORS, type Colors } from './palette';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 6;
 export const TOUCH_TARGET_SIZE = 48;
+export const HEADER_HEIGHT = 60;
+export const MAX_FONT_SCALE = 2;
+/** Headers and footers do not scroll, so larger text in them would leave no space for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
   title: { fontFamily: 'IBMPlexSans_600SemiBold', fontSize: 24, lineHeight: 30 },

@@ -10,13 +10,13 @@ export function ActionLinkRows(): ReactElement {
       <SheetRow
         icon="calendar-clock-outline"
         title={t`Калькулятор строків`}
-        description={t`Останній день і нагадування про нього`}
+        description={t`Останній день і нагадування`}
         onPress={() => navigation.navigate('Deadlines')}
       />
       <SheetRow
         icon="file-document-edit-outline"
         title={t`Заяви і скарги`}
-        description={t`Готовий документ із ваших відповідей`}
+        description={t`Документ із ваших відповідей`}
         onPress={() => navigation.navigate('Drafts')}
       />
     </>

@@ -8,7 +8,7 @@ import { useStore } from '../../runtime/hooks';
 import { useRefresh } from '../../runtime/useRefresh';
 import { Banner } from '../../ui';
 import { ProvisionChangeStore } from '../provisions/ProvisionChangeStore';
-import { collectCitations } from './collectCitations';
+import { collectCitations } from '../provisions/collectCitations';
 
 /** They are checked together, so that the request does not reveal which case the user has. */
 function collectAllCitations(): Citation[] {

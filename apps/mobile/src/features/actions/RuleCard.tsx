@@ -4,7 +4,7 @@ import type { Citation } from '@legal-rights/contracts/legislation';
 import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, FolderCard, Text } from '../../ui';
-import { CitationChips } from '../provisions/CitationChips';
+import { SourceList } from '../provisions/SourceList';
 
 export function RuleText({
   title,
@@ -40,10 +40,7 @@ export function RuleCard({
     <FolderCard label={label}>
       <Column gap="lg">
         {children}
-        <Column>
-          <Text variant="mono" role="heading">{t`ДЖЕРЕЛА`}</Text>
-          <CitationChips citations={citations} />
-        </Column>
+        <SourceList citations={citations} />
         <Text variant="secondary">{t`Підготовлено ШІ за текстом закону. Це правова інформація, яка не замінює юриста.`}</Text>
       </Column>
     </FolderCard>

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
-import { Column, ListItem, Quote, Text } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Column, Disclosure, Divider, ListItem, Quote, SPACING, Text } from '../../ui';
 import type { AnswerLine } from './parseAnswer';
 
-function Line({ kind, text, number }: AnswerLine): ReactElement {
+/** Prevents a line break inside a reference such as `п. 23` or `№ 560`. */
+function joinReferences(text: string): string {
+  return text.replace(/([ (](?:ст\.|п\.|ч\.|№)) (?=\d)/g, '$1\u00a0');
+}
+
+function Line({ kind, text: sourceText, number }: AnswerLine): ReactElement {
+  const text = joinReferences(sourceText);
   switch (kind) {
     case 'lead':
       return (
@@ -25,7 +32,27 @@ function Line({ kind, text, number }: AnswerLine): ReactElement {
   }
 }
 
-export function AnswerBlock({ lines }: { lines: AnswerLine[] }): ReactElement {
+interface Props {
+  lines: AnswerLine[];
+  /** Collapses the block if it is a heading followed only by quotations. */
+  isCollapsible?: boolean;
+}
+
+export function AnswerBlock({ lines, isCollapsible }: Props): ReactElement {
+  const [firstLine, ...otherLines] = lines;
+  const isQuotation = otherLines.length > 0 && otherLines.every(({ kind }) => kind === 'quote');
+  if (isCollapsible && isQuotation && firstLine?.kind === 'heading') {
+    return (
+      <View style={styles.disclosure}>
+        <Disclosure title={firstLine.text.slice(0, -1)}>
+          <View style={styles.quotation}>
+            <AnswerBlock lines={otherLines} />
+          </View>
+        </Disclosure>
+        <Divider />
+      </View>
+    );
+  }
   return (
     <Column gap="sm">
       {lines.map((line, index) => (
@@ -34,3 +61,8 @@ export function AnswerBlock({ lines }: { lines: AnswerLine[] }): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  disclosure: { marginHorizontal: -SPACING.lg },
+  quotation: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Column,
+  Divider,
   FolderCard,
   Illustration,
   Row,
@@ -14,9 +15,11 @@ import {
   Section,
   Sheet,
   Text,
+  useIsTextLarge,
 } from '../../ui';
 import { AboutSection } from '../about/AboutSection';
 import { ActionLinkRows } from '../actions/ActionLinkRows';
+import { AllGuidesRow } from '../guides/AllGuidesRow';
 import { GuideShortcuts } from '../guides/GuideShortcuts';
 import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
 import { SosSetupRow } from '../sos/SosSetupRow';
@@ -25,14 +28,10 @@ import { signOut } from './session';
 export const OnboardingScreen = observer(function OnboardingScreen(): ReactElement {
   const navigation = useNavigation();
   const runtime = useRuntime();
+  const isTextLarge = useIsTextLarge();
   return (
     <Screen
-      footer={
-        <>
-          <Text variant="secondary">{t`Це правова інформація від ШІ, а не представництво. Застосунок не замінює адвоката й не є державним сервісом.`}</Text>
-          <Button label={t`Увійти за номером телефону`} onPress={() => navigation.navigate('SignIn')} />
-        </>
-      }
+      footer={<Button label={t`Увійти за номером телефону`} onPress={() => navigation.navigate('SignIn')} />}
     >
       {runtime.session.get()?.tokens === null && (
         <Banner
@@ -46,14 +45,21 @@ export const OnboardingScreen = observer(function OnboardingScreen(): ReactEleme
           <Column isFlexible>
             <Text variant="heading">{t`Що каже закон і що робити зараз`}</Text>
           </Column>
-          <Illustration icon="scale-balance" width={104} />
+          {!isTextLarge && <Illustration icon="scale-balance" width={104} />}
         </Row>
-        <Text color="secondaryText">{t`Повістка, патруль, звільнення? Запитайте своїми словами й отримайте відповідь із посиланням на статтю.`}</Text>
+        <Text>{t`Повістка, патруль, звільнення? Запитайте своїми словами й отримайте відповідь із посиланням на статтю.`}</Text>
+        <Divider />
+        <Text variant="secondary">{t`Це правова інформація від ШІ, а не представництво. Застосунок не замінює адвоката й не є державним сервісом.`}</Text>
       </FolderCard>
       <Section title={t`Терміново, без входу`}>
         <Sheet>
           <GuideShortcuts />
+          <AllGuidesRow />
           <HotlinesLinkRow />
+        </Sheet>
+      </Section>
+      <Section title={t`Підготуйтеся заздалегідь`}>
+        <Sheet>
           <SosSetupRow />
           <ActionLinkRows />
         </Sheet>

@@ -1,13 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { codeRequestSchema, type CodeResponse } from '@legal-rights/contracts/auth';
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useRequest } from '../../api/useRequest';
 import { useRuntime } from '../../runtime/hooks';
-import { Button, Column, FolderCard, FormTextField, Screen, Sheet, SheetRow, Text } from '../../ui';
+import { Button, Column, FolderCard, FormTextField, getPhoneFieldProps, Screen, Text } from '../../ui';
+import { AgreementLinks } from '../about/AgreementLinks';
 import { requestSignInCode } from './session';
 
 interface Props {
@@ -17,7 +17,6 @@ interface Props {
 
 export function PhoneForm({ defaultPhone, onCodeSent }: Props): ReactElement {
   const runtime = useRuntime();
-  const navigation = useNavigation();
   const { runRequest, isPending, errorMessage, clearError } = useRequest();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(codeRequestSchema),
@@ -36,10 +35,7 @@ export function PhoneForm({ defaultPhone, onCodeSent }: Props): ReactElement {
         <FormTextField
           control={control}
           name="phone"
-          label={t`Номер телефону`}
-          hint={t`Іноземний номер починайте з «+» і коду країни.`}
-          placeholder="067 123 45 67"
-          inputMode="tel"
+          {...getPhoneFieldProps()}
           autoComplete="tel"
           autoFocus
           invalidMessage={getErrorMessage('phone_invalid')}
@@ -50,16 +46,7 @@ export function PhoneForm({ defaultPhone, onCodeSent }: Props): ReactElement {
       </FolderCard>
       <Column gap="md">
         <Text variant="secondary">{t`Номер потрібен лише для входу. Продовжуючи, ви приймаєте умови користування та політику приватності.`}</Text>
-        <Sheet>
-          <SheetRow
-            title={t`Умови користування`}
-            onPress={() => navigation.navigate('Policy', { policyId: 'terms' })}
-          />
-          <SheetRow
-            title={t`Політика приватності`}
-            onPress={() => navigation.navigate('Policy', { policyId: 'privacy' })}
-          />
-        </Sheet>
+        <AgreementLinks />
       </Column>
     </Screen>
   );

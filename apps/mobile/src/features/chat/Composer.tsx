@@ -1,14 +1,23 @@
 import { MAX_QUESTION_LENGTH } from '@legal-rights/contracts/questions';
 import { t } from '@lingui/core/macro';
 import { observer } from 'mobx-react-lite';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
-import { Column, RADIUS, Row, SPACING, Text, TOUCH_TARGET_SIZE, TYPOGRAPHY, useColors } from '../../ui';
-import { QuotaCounter } from '../profile/QuotaCounter';
+import {
+  Column,
+  MaxFontScaleContext,
+  RADIUS,
+  SPACING,
+  Text,
+  TOUCH_TARGET_SIZE,
+  TYPOGRAPHY,
+  useColors,
+} from '../../ui';
 import { VoiceInput } from '../voice/VoiceInput';
 import type { ChatParams } from './chatParams';
 import { ComposerActions } from './ComposerActions';
+import { ComposerStatus } from './ComposerStatus';
 import { useComposer } from './useComposer';
 
 /** Well above the question limit, so that a long paste gets a message instead of being cut silently. */
@@ -27,11 +36,15 @@ export const Composer = observer(function Composer({
   onSent,
 }: Props): ReactElement {
   const colors = useColors();
+  const maxFontScale = use(MaxFontScaleContext);
   const composer = useComposer(chat, onSent);
   const { text, errorCode, setText } = composer;
   const compactPlaceholder = chat.conversationId ? t`Уточніть…` : t`Що сталося?`;
+  // It is on the side where the composer grows, so the input does not move when the status appears.
+  const status = <ComposerStatus text={text} errorCode={errorCode} />;
   return (
     <VoiceInput draftKey={composer.draftKey}>
+      {!isExpanded && status}
       <Column gap={isExpanded ? 'md' : 'sm'} style={!isExpanded && styles.compact}>
         <Column gap="xs" isFlexible={!isExpanded}>
           <TextInput
@@ -43,6 +56,7 @@ export const Composer = observer(function Composer({
             placeholderTextColor={colors.secondaryText}
             cursorColor={colors.primary}
             maxLength={MAX_INPUT_LENGTH}
+            maxFontSizeMultiplier={maxFontScale}
             value={text}
             onChangeText={setText}
             style={[
@@ -59,16 +73,7 @@ export const Composer = observer(function Composer({
         </Column>
         <ComposerActions composer={composer} isExpanded={isExpanded} />
       </Column>
-      <Row gap="sm">
-        <Column isFlexible>
-          <QuotaCounter />
-        </Column>
-        {text !== '' && (
-          <Text variant="mono" color={errorCode ? 'dangerText' : 'secondaryText'}>
-            {text.length}/{MAX_QUESTION_LENGTH}
-          </Text>
-        )}
-      </Row>
+      {isExpanded && status}
     </VoiceInput>
   );
 });

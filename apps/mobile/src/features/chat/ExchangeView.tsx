@@ -2,8 +2,8 @@ import type { Conversation } from '@legal-rights/contracts/conversations';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, RADIUS, SPACING, Text, useColors } from '../../ui';
-import { MatchingActions } from '../actions/MatchingActions';
 import { AnswerCard } from '../answers/AnswerCard';
+import { NextStepsCard } from '../answers/NextStepsCard';
 import { AnalysisView } from '../documents/AnalysisView';
 import type { Exchange } from './createExchanges';
 import { FailedAnswer, FailedQuestion } from './failureCards';
@@ -26,7 +26,12 @@ function Reply({
   if (answer.status === 'failed') return <FailedAnswer answer={answer} questionText={questionText} />;
   if (answer.analysis)
     return <AnalysisView answer={answer} analysis={answer.analysis} conversation={conversation} />;
-  return <AnswerCard answer={answer} questionText={questionText} conversation={conversation} />;
+  return (
+    <>
+      <AnswerCard answer={answer} />
+      <NextStepsCard answer={answer} category={conversation?.category} />
+    </>
+  );
 }
 
 export function ExchangeView({ exchange, conversation }: Props): ReactElement {
@@ -39,9 +44,6 @@ export function ExchangeView({ exchange, conversation }: Props): ReactElement {
         </View>
       )}
       <Reply exchange={exchange} conversation={conversation} />
-      {exchange.answer && !exchange.answer.analysis && (
-        <MatchingActions citations={exchange.answer.citations} />
-      )}
     </Column>
   );
 }

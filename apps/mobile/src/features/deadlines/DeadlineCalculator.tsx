@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Banner, Chip, FolderCard, Row, Screen, Text } from '../../ui';
 import { ChangedLawBanner } from '../actions/ChangedLawBanner';
-import { collectCitations } from '../actions/collectCitations';
+import { collectCitations } from '../provisions/collectCitations';
 import { DateField, getDateErrorMessages } from '../actions/DateField';
 import type { Prefill } from '../actions/PrefillStore';
 import { RuleCard, RuleText } from '../actions/RuleCard';

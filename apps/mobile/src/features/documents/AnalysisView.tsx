@@ -5,13 +5,11 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, FolderCard, ListItem, SPACING, Text } from '../../ui';
-import { MatchingActions } from '../actions/MatchingActions';
 import { AnswerActions } from '../answers/AnswerActions';
 import { AnswerBlock } from '../answers/AnswerBlock';
 import { CorrectionBanner } from '../answers/CorrectionBanner';
+import { NextStepsCard } from '../answers/NextStepsCard';
 import { parseAnswer } from '../answers/parseAnswer';
-import { HotlineRow } from '../hotlines/HotlineRow';
-import { FindLawyerRow } from '../lawyers/FindLawyerRow';
 import { CitationChips } from '../provisions/CitationChips';
 import { DeadlinesCard } from './DeadlinesCard';
 import { RiskyClausesCard } from './RiskyClausesCard';
@@ -66,20 +64,18 @@ export function AnalysisView({ answer, analysis, conversation }: Props): ReactEl
       </FolderCard>
       <RiskyClausesCard clauses={analysis.riskyClauses} />
       <DeadlinesCard analysis={analysis} />
-      <MatchingActions document={analysis} />
       <ListCard label={t`Обов’язки та права`} items={analysis.obligations} />
       <ListCard
         label={t`Чого не знайдено`}
         items={analysis.missingDetails}
         note={t`Закон передбачає ці відомості. Перевірте, чи є вони на сторінках, яких ви не надіслали.`}
       />
+      <NextStepsCard answer={answer} category={conversation?.category} />
       <FolderCard label={t`Джерела`} isPadded={false}>
         <Column gap="sm" style={styles.sources}>
           <CitationChips citations={analysis.citations} />
           <Text variant="secondary">{disclaimer}</Text>
         </Column>
-        <HotlineRow hotlineId="legal_aid" />
-        <FindLawyerRow category={conversation?.category} />
         <AnswerActions answer={answer} />
       </FolderCard>
     </Column>

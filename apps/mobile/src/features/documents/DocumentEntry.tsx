@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useStore } from '../../runtime/hooks';
-import { Sheet, SheetRow, Text } from '../../ui';
+import { SheetRow } from '../../ui';
+import { ProBadge } from '../paywall/ProBadge';
 import { ProfileStore } from '../profile/ProfileStore';
 import { DocumentUploadStore } from './DocumentUploadStore';
 import { PageListStore, type Page } from './PageListStore';
@@ -20,18 +21,16 @@ export const DocumentEntry = observer(function DocumentEntry(): ReactElement {
   const progress = describeProgress(useStore(DocumentUploadStore), useStore(PageListStore).pages);
   const isLocked = useStore(ProfileStore).profile?.plan === 'free' && !progress;
   return (
-    <Sheet>
-      <SheetRow
-        icon="text-box-search-outline"
-        title={t`Перевірити документ`}
-        description={progress ?? t`Сфотографуйте, перш ніж підписувати`}
-        trailing={isLocked ? <Text variant="mono" color="primary">{t`PRO`}</Text> : undefined}
-        onPress={() =>
-          isLocked
-            ? navigation.navigate('Paywall', { reason: 'document_locked' })
-            : navigation.navigate('DocumentCapture')
-        }
-      />
-    </Sheet>
+    <SheetRow
+      icon="text-box-search-outline"
+      title={t`Перевірити документ`}
+      description={progress ?? t`За фото, перш ніж підписувати`}
+      trailing={isLocked ? <ProBadge /> : undefined}
+      onPress={() =>
+        isLocked
+          ? navigation.navigate('Paywall', { reason: 'document_locked' })
+          : navigation.navigate('DocumentCapture')
+      }
+    />
   );
 });

@@ -4,11 +4,12 @@ import { Fragment, type ReactElement } from 'react';
 import { Column, Divider, FolderCard, Quote, Text } from '../../ui';
 import { CitationChips } from '../provisions/CitationChips';
 
-export function RiskyClausesCard({ clauses }: { clauses: RiskyClause[] }): ReactElement {
+export function RiskyClausesCard({ clauses }: { clauses: RiskyClause[] }): ReactElement | null {
   const clauseCount = clauses.length;
+  // `signingCaution` already states that no risky clause was found.
+  if (clauseCount === 0) return null;
   return (
-    <FolderCard label={t`Ризиковані пункти`} tone={clauseCount > 0 ? 'danger' : 'primary'}>
-      {clauseCount === 0 && <Text>{t`Не виявлено. Це не означає, що документ безпечно підписувати.`}</Text>}
+    <FolderCard label={t`Ризиковані пункти`} tone="danger">
       {clauses.map(({ title, quote, pageNumber, explanation, citations }, index) => {
         const clauseNumber = index + 1;
         return (

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useServices, useShowNotice } from '../../runtime/hooks';
 import { Banner, Button, FolderCard, Screen, Text } from '../../ui';
 import { ChangedLawBanner } from '../actions/ChangedLawBanner';
-import { collectCitations } from '../actions/collectCitations';
+import { collectCitations } from '../provisions/collectCitations';
 import { RuleCard } from '../actions/RuleCard';
 import { useToday } from '../actions/useToday';
 import { DeadlineResult } from '../deadlines/DeadlineResult';

@@ -8,20 +8,21 @@ import { SheetRow } from '../../ui';
 import { PrefillStore, type Prefill } from '../actions/PrefillStore';
 import { DraftFormStore } from './DraftFormStore';
 
-export const DraftRow = observer(function DraftRow({
-  draft,
-  prefill,
-}: {
+interface Props {
   draft: Draft;
   prefill?: Prefill;
-}): ReactElement {
+  /** Says that the row is a template instead of summarising it, for lists among other content. */
+  isLabelled?: boolean;
+}
+
+export const DraftRow = observer(function DraftRow({ draft, prefill, isLabelled }: Props): ReactElement {
   const navigation = useNavigation();
   const prefills = useStore(PrefillStore);
   return (
     <SheetRow
       icon="file-document-edit-outline"
       title={draft.title}
-      description={draft.summary}
+      description={isLabelled ? t`Шаблон документа` : draft.summary}
       detail={useStore(DraftFormStore).hasValues(draft.id) ? t`Є чернетка` : undefined}
       onPress={() =>
         navigation.navigate('Draft', {

@@ -1,28 +1,33 @@
+import { findMatchingActions } from '@legal-rights/content/actions';
 import { findGuides, getGuideCitations, type Guide } from '@legal-rights/content/guides';
 import { t } from '@lingui/core/macro';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Banner, FolderCard, Section, Sheet, Text } from '../../ui';
-import { MatchingActions } from '../actions/MatchingActions';
+import { Banner, Disclosure, FolderCard, Sheet, Text } from '../../ui';
+import { ActionRows, hasActions } from '../actions/ActionRows';
 import { HotlineRow } from '../hotlines/HotlineRow';
 import { GuideRows } from './GuideRows';
-import { GuideSection } from './GuideSection';
+import { CollapsibleGuideSection, GuideSection } from './GuideSection';
 import { useGuideChanges } from './useGuideChanges';
 
+/** What to do first is always expanded, as are the wartime rules, which take precedence over the rest. */
 export const GuideContent = observer(function GuideContent({ guide }: { guide: Guide }): ReactElement {
   const changes = useGuideChanges();
-  const { sources, immediateSteps } = guide;
+  const { sources, immediateSteps, isUrgent } = guide;
   const isChanged = getGuideCitations(guide).some((citation) => changes.isChanged(citation));
-  const phrases = guide.phrases.map((phrase) => ({ ...phrase, text: `«${phrase.text.replace(/\.$/, '')}»` }));
-  const phraseSection = (
-    <GuideSection
-      label={t`Що сказати`}
-      icon="message-outline"
-      items={phrases}
-      sources={sources}
-      variant="strong"
-    />
-  );
+  const actions = findMatchingActions({ guideId: guide.id });
+  const phraseProps = {
+    label: t`Що сказати`,
+    icon: 'message-outline',
+    items: guide.phrases.map((phrase) => ({ ...phrase, text: `«${phrase.text.replace(/\.$/, '')}»` })),
+    sources,
+  } as const;
+  const stepProps = {
+    icon: 'format-list-checks',
+    items: guide.steps,
+    sources,
+    firstNumber: immediateSteps.length + 1,
+  } as const;
   return (
     <>
       <Text variant="title" role="heading">
@@ -42,13 +47,13 @@ export const GuideContent = observer(function GuideContent({ guide }: { guide: G
         sources={sources}
         firstNumber={1}
       />
-      {guide.isUrgent && phraseSection}
+      {isUrgent && <GuideSection {...phraseProps} variant="strong" />}
       <GuideSection
         label={t`Головне`}
         icon="information-outline"
         items={[guide.summary]}
         sources={sources}
-        variant="strong"
+        variant={isUrgent ? 'body' : 'strong'}
       />
       <GuideSection
         label={t`Воєнний стан`}
@@ -57,36 +62,47 @@ export const GuideContent = observer(function GuideContent({ guide }: { guide: G
         items={guide.wartimeRules}
         sources={sources}
       />
-      <GuideSection
-        label={guide.isUrgent ? t`Що далі` : t`Що робити`}
-        icon="format-list-checks"
-        items={guide.steps}
-        sources={sources}
-        firstNumber={immediateSteps.length + 1}
-      />
-      {!guide.isUrgent && phraseSection}
-      <GuideSection label={t`Що вони можуть`} icon="check" items={guide.permitted} sources={sources} />
-      <GuideSection label={t`Чого вони не можуть`} icon="cancel" items={guide.prohibited} sources={sources} />
-      <GuideSection
-        label={t`Строки`}
-        icon="calendar-clock-outline"
-        tone="caution"
-        items={guide.deadlines}
-        sources={sources}
-      />
-      <MatchingActions guideId={guide.id} />
-      <FolderCard label={t`Куди дзвонити`} icon="phone-outline" isPadded={false}>
+      {!isUrgent && <GuideSection {...stepProps} label={t`Що робити`} />}
+      <FolderCard label={t`Докладніше`} isPadded={false}>
         <Sheet>
-          {guide.hotlineIds.map((hotlineId) => (
-            <HotlineRow key={hotlineId} hotlineId={hotlineId} />
-          ))}
+          {isUrgent ? (
+            <CollapsibleGuideSection {...stepProps} label={t`Що далі`} />
+          ) : (
+            <CollapsibleGuideSection {...phraseProps} />
+          )}
+          <CollapsibleGuideSection
+            label={t`Що вони можуть`}
+            icon="check"
+            items={guide.permitted}
+            sources={sources}
+          />
+          <CollapsibleGuideSection
+            label={t`Чого вони не можуть`}
+            icon="cancel"
+            items={guide.prohibited}
+            sources={sources}
+          />
+          <CollapsibleGuideSection
+            label={t`Строки`}
+            icon="timer-sand"
+            items={guide.deadlines}
+            sources={sources}
+          />
+          {hasActions(actions) && (
+            <Disclosure title={t`Розрахунки й заяви`} icon="toolbox-outline">
+              <ActionRows actions={actions} />
+            </Disclosure>
+          )}
+          <Disclosure title={t`Куди дзвонити`} icon="phone-outline">
+            {guide.hotlineIds.map((hotlineId) => (
+              <HotlineRow key={hotlineId} hotlineId={hotlineId} />
+            ))}
+          </Disclosure>
+          <Disclosure title={t`Схожі ситуації`} icon="folder-multiple-outline">
+            <GuideRows guides={findGuides(guide.relatedGuideIds)} />
+          </Disclosure>
         </Sheet>
       </FolderCard>
-      <Section title={t`Схожі ситуації`}>
-        <Sheet>
-          <GuideRows guides={findGuides(guide.relatedGuideIds)} />
-        </Sheet>
-      </Section>
       <Text variant="secondary">
         {t`Пам’ятку склав ШІ за текстом закону. Пункти без посилання — практичні поради, а не норми. Це правова інформація, яка не замінює адвоката.`}
       </Text>

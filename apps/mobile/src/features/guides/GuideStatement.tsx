@@ -1,5 +1,4 @@
 import type { Guide, GuideItem } from '@legal-rights/content/guides';
-import { createCitation } from '@legal-rights/content/sources';
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
@@ -8,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from '../../runtime/hooks';
 import { Icon, Row, SPACING, Text, TOUCH_TARGET_SIZE } from '../../ui';
 import { CitationChips } from '../provisions/CitationChips';
+import { collectCitations } from '../provisions/collectCitations';
 import { ProvisionChangeStore } from '../provisions/ProvisionChangeStore';
 
 interface Props {
@@ -25,10 +25,7 @@ export const GuideStatement = observer(function GuideStatement({
   const navigation = useNavigation();
   const changes = useStore(ProvisionChangeStore);
   const [isExpanded, setIsExpanded] = useState(false);
-  const citations = useMemo(
-    () => provisionIds?.map((id) => createCitation(id, sources)) ?? [],
-    [provisionIds, sources],
-  );
+  const citations = useMemo(() => collectCitations([{ provisionIds }], sources), [provisionIds, sources]);
   const changedCitation = citations.find((citation) => changes.isChanged(citation));
   const citation = changedCitation ?? citations[0];
   if (!citation) return <Text variant={variant}>{text}</Text>;

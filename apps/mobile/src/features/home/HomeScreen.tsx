@@ -1,16 +1,19 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Screen, Section, Sheet } from '../../ui';
+import { ActionLinkRows } from '../actions/ActionLinkRows';
 import { CategoryTiles } from '../categories/CategoryTiles';
 import { UnansweredQuestions } from '../chat/UnansweredQuestions';
 import { RecentConversations } from '../conversations/RecentConversations';
 import { DocumentEntry } from '../documents/DocumentEntry';
 import { GuideShortcuts } from '../guides/GuideShortcuts';
 import { OfflineSuggestions } from '../guides/OfflineSuggestions';
+import { HotlinesLinkRow } from '../hotlines/HotlinesLinkRow';
 import { UpcomingReminders } from '../reminders/UpcomingReminders';
 import { QuestionCard } from './QuestionCard';
-import { ToolsSection } from './ToolsSection';
+import { SosSetupPrompt } from './SosSetupPrompt';
 
+/** Ordered by urgency: the question and the user's open items, immediate help, then browsing and paperwork. */
 export function HomeScreen(): ReactElement {
   return (
     <Screen>
@@ -18,15 +21,21 @@ export function HomeScreen(): ReactElement {
       <OfflineSuggestions chat={{}} />
       <UnansweredQuestions />
       <UpcomingReminders />
-      <DocumentEntry />
-      <CategoryTiles />
-      <Section title={t`Що робити зараз`}>
+      <Section title={t`Терміново`}>
         <Sheet>
           <GuideShortcuts />
+          <HotlinesLinkRow />
         </Sheet>
       </Section>
-      <RecentConversations title={t`Останні розмови`} maxCount={2} />
-      <ToolsSection />
+      <CategoryTiles />
+      <Section title={t`Документи й строки`}>
+        <Sheet>
+          <DocumentEntry />
+          <ActionLinkRows />
+        </Sheet>
+      </Section>
+      <RecentConversations title={t`Остання розмова`} maxCount={1} />
+      <SosSetupPrompt />
     </Screen>
   );
 }

@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Icon, SheetRow, Text } from '../../ui';
 import { useCallPhone } from './useCallPhone';
 
+/** Keeps the longest number on one line of a 320-point screen. */
+const MAX_PHONE_FONT_SCALE = 1.5;
+
 export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElement {
   const callPhone = useCallPhone();
   const { title, description, phone } = HOTLINES[hotlineId];
@@ -13,7 +16,12 @@ export function HotlineRow({ hotlineId }: { hotlineId: HotlineId }): ReactElemen
       title={title}
       description={description}
       detail={
-        <Text variant="mono" color="primary" style={styles.phone}>
+        <Text
+          variant="mono"
+          color="primary"
+          maxFontSizeMultiplier={MAX_PHONE_FONT_SCALE}
+          style={styles.phone}
+        >
           {phone}
         </Text>
       }

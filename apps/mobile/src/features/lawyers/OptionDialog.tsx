@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Dialog, Sheet, SheetRow, SPACING } from '../../ui';
+import { View } from 'react-native';
+import { Dialog, Sheet, SheetRow } from '../../ui';
 
 interface Props<Value> {
   title: string;
@@ -24,8 +24,8 @@ export function OptionDialog<Value>({
   return (
     <Dialog title={title} onDismiss={onDismiss}>
       {children}
-      <View role="radiogroup" aria-label={title} style={styles.options}>
-        <Sheet>
+      <View role="radiogroup" aria-label={title}>
+        <Sheet isFullBleed>
           {options.map(({ value, label }) => (
             <SheetRow
               key={label}
@@ -39,5 +39,3 @@ export function OptionDialog<Value>({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ options: { marginHorizontal: -SPACING.lg } });

@@ -1,13 +1,12 @@
 import { QUESTION_LIMITS } from '@legal-rights/contracts/quota';
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useServices } from '../../runtime/hooks';
-import { Section, Sheet, SheetRow, Text } from '../../ui';
+import { Section, Text } from '../../ui';
+import { AgreementLinks } from '../about/AgreementLinks';
 import { STORE_DETAILS } from './storeDetails';
 
 export function PurchaseTerms(): ReactElement {
-  const navigation = useNavigation();
   const { storeName } = STORE_DETAILS[useServices().billing.store];
   const softCap = QUESTION_LIMITS.pro;
   return (
@@ -15,16 +14,7 @@ export function PurchaseTerms(): ReactElement {
       <Text variant="secondary">
         {t`Оплату списує ${storeName} після вашого підтвердження. Підписка продовжується автоматично, якщо не скасувати її в ${storeName} щонайменше за 24 години до кінця періоду. Після скасування PRO діє до кінця оплаченого періоду. Для захисту від зловживань діє межа: ${softCap} запитань на місяць.`}
       </Text>
-      <Sheet>
-        <SheetRow
-          title={t`Умови користування`}
-          onPress={() => navigation.navigate('Policy', { policyId: 'terms' })}
-        />
-        <SheetRow
-          title={t`Політика приватності`}
-          onPress={() => navigation.navigate('Policy', { policyId: 'privacy' })}
-        />
-      </Sheet>
+      <AgreementLinks />
     </Section>
   );
 }

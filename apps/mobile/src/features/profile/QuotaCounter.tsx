@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { Trans } from '@lingui/react/macro';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -8,8 +7,7 @@ import { ProfileStore } from './ProfileStore';
 
 export const QuotaCounter = observer(function QuotaCounter(): ReactElement | null {
   const { profile, isPro } = useStore(ProfileStore);
-  if (!profile) return null;
-  if (isPro) return <Text variant="mono" color="primary">{t`PRO`}</Text>;
+  if (!profile || isPro) return null;
   const { remaining, limit } = profile.quota;
   // The figures are emphasized because the letter "з" resembles the digit 3.
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useStore } from '../../runtime/hooks';
-import { Dialog, FormTextField, Sheet, SheetRow } from '../../ui';
+import { Dialog, FormTextField, getPhoneFieldProps, Sheet, SheetRow } from '../../ui';
 import { contactSchema, MAX_CONTACT_NAME_LENGTH } from './sosSchemas';
 import { SosSettingsStore, type TrustedContact } from './SosSettingsStore';
 
@@ -61,10 +61,7 @@ export function ContactDialog({ contact, onAdded, onDismiss }: Props): ReactElem
       <FormTextField
         control={control}
         name="phone"
-        label={t`Номер телефону`}
-        hint={t`Іноземний номер починайте з «+» і коду країни.`}
-        placeholder="067 123 45 67"
-        inputMode="tel"
+        {...getPhoneFieldProps()}
         autoComplete="off"
         invalidMessage={
           formState.errors.phone?.type === 'duplicate'

@@ -1,7 +1,7 @@
 import type { LocationProvider, LocationStatus, Position } from '../../device/location';
 import { createState } from '../../runtime/createState';
 
-export const LOCATION_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 
 /** Starts at construction and holds the best position found so far. It never shows a permission prompt. */
 export class LocationRequest {
@@ -11,14 +11,14 @@ export class LocationRequest {
   /** Resolves at the first of a current fix, a failure and the timeout. */
   readonly completion: Promise<void>;
 
-  constructor(provider: LocationProvider) {
+  constructor(provider: LocationProvider, timeoutMs = DEFAULT_TIMEOUT_MS) {
     this.completion = new Promise((resolve) => {
       const finishRequest = (): void => {
         clearTimeout(timer);
         this.isFinished.set(true);
         resolve();
       };
-      const timer = setTimeout(finishRequest, LOCATION_TIMEOUT_MS);
+      const timer = setTimeout(finishRequest, timeoutMs);
       this.findPosition(provider).then(finishRequest, finishRequest);
     });
   }

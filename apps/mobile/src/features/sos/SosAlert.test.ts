@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { TEST_POSITION } from '../../../test/createTestLocation';
 import { createTestServices } from '../../../test/createTestServices';
 import { AppRuntime } from '../../runtime/AppRuntime';
@@ -20,6 +21,8 @@ let composeMessage;
 
 const getEvents = () => runtime.getStore(SosEventStore).events;
 const getTexts = () => composeMessage.mock.calls.map(([, text]) => text);
+
+const setAppState = (appState) => AppState.addEventListener.mock.lastCall[1](appState);
 
 async function expectComposerAfter(delayMs) {
   alerts.startAlert();
@@ -118,6 +121,31 @@ it('opens the composer when storage never responds', async () => {
   alerts = (await AppRuntime.create({ ...services, openStorage: async () => storage })).getStore(
     SosAlertStore,
   );
+  await expectComposerAfter(5000);
+});
+
+it.each([1000, 60_000])(
+  'opens the composer at once when the phone is unlocked after %i ms',
+  async (delayMs) => {
+    services.location.getCurrentPosition.mockImplementation(createPendingPromise);
+    services.location.getLastKnownPosition.mockResolvedValue(OLD_POSITION);
+    alerts.startAlert();
+    setAppState('background');
+    await jest.advanceTimersByTimeAsync(delayMs);
+    expect(composeMessage).not.toHaveBeenCalled();
+
+    setAppState('active');
+    expect(getTexts()).toEqual([expect.stringContaining('12 хв тому')]);
+    await jest.runAllTimersAsync();
+    expect(composeMessage).toHaveBeenCalledTimes(1);
+    expect(AppState.addEventListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
+  },
+);
+
+it('keeps counting down through a system overlay', async () => {
+  alerts.startAlert();
+  setAppState('inactive');
+  setAppState('active');
   await expectComposerAfter(5000);
 });
 

@@ -1,4 +1,5 @@
 import { runInAction } from 'mobx';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { Position } from '../../device/location';
 import { createState } from '../../runtime/createState';
 import type { StoreContext } from '../../runtime/Store';
@@ -24,7 +25,11 @@ export class SosAlert {
   readonly message = createState<SosMessage | null>(null);
   private readonly context: StoreContext;
   private readonly timers: ReturnType<typeof setTimeout>[];
+  private readonly appStateSubscription = AppState.addEventListener('change', (appState) =>
+    this.handleAppState(appState),
+  );
   private isCancelled = false;
+  private isInBackground = false;
 
   constructor(context: StoreContext) {
     this.context = context;
@@ -43,7 +48,7 @@ export class SosAlert {
   /** Opens the composer with the best position found so far, unless it is already open. */
   async openComposer(): Promise<void> {
     if (this.isCancelled || this.message.get()?.result === null) return;
-    this.clearTimers();
+    this.stopCountdown();
     const { services, getStore } = this.context;
     const { contacts, template } = getStore(SosSettingsStore);
     const events = getStore(SosEventStore);
@@ -65,7 +70,7 @@ export class SosAlert {
   cancelCountdown(): void {
     if (!this.isPending) return;
     this.isCancelled = true;
-    this.clearTimers();
+    this.stopCountdown();
     const contactCount = this.context.getStore(SosSettingsStore).contacts.length;
     this.context.getStore(SosEventStore).logEvent({ position: null, contactCount, result: 'cancelled' });
   }
@@ -75,10 +80,20 @@ export class SosAlert {
     // A phone without a vibration motor rejects, and the countdown must go on.
     this.context.services.vibrate().catch(() => undefined);
     if (remainingSeconds > 0) return;
-    void this.location.completion.then(() => (this.isPending ? this.openComposer() : undefined));
+    // In the background, Android blocks the composer without an error.
+    void this.location.completion.then(() =>
+      this.isPending && !this.isInBackground ? this.openComposer() : undefined,
+    );
   }
 
-  private clearTimers(): void {
+  /** A locked phone suspends the timers, so the return to the app ends the countdown. */
+  private handleAppState(appState: AppStateStatus): void {
+    if (appState === 'background') this.isInBackground = true;
+    else if (appState === 'active' && this.isInBackground) void this.openComposer();
+  }
+
+  private stopCountdown(): void {
+    this.appStateSubscription.remove();
     for (const timer of this.timers) clearTimeout(timer);
   }
 }

@@ -4,7 +4,8 @@ import { observer } from 'mobx-react-lite';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline, useStore } from '../../runtime/hooks';
-import { IconButton, RADIUS, SPACING, Text, useColors } from '../../ui';
+import { IconButton, RADIUS, SPACING, useColors } from '../../ui';
+import { ProBadge } from '../paywall/ProBadge';
 import { ProfileStore } from '../profile/ProfileStore';
 import { MicrophoneStore } from './MicrophoneStore';
 import { VoiceSessionContext } from './useVoiceSession';
@@ -37,13 +38,8 @@ export const VoiceButton = observer(function VoiceButton({
         }
       />
       {isLocked && (
-        <View aria-hidden style={[styles.badge, { backgroundColor: colors.primary }]}>
-          <Text
-            variant="mono"
-            color="onPrimary"
-            allowFontScaling={false}
-            style={styles.badgeText}
-          >{t`PRO`}</Text>
+        <View aria-hidden style={styles.badge}>
+          <ProBadge />
         </View>
       )}
     </View>
@@ -51,13 +47,5 @@ export const VoiceButton = observer(function VoiceButton({
 });
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: -6,
-    right: -SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS / 2,
-    pointerEvents: 'none',
-  },
-  badgeText: { fontSize: 10, lineHeight: 14 },
+  badge: { position: 'absolute', top: -6, right: -SPACING.xs, pointerEvents: 'none' },
 });

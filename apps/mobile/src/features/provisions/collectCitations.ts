@@ -2,7 +2,7 @@ import { createCitation, type ProvisionSources } from '@legal-rights/content/sou
 import type { Citation } from '@legal-rights/contracts/legislation';
 
 export function collectCitations(
-  texts: ({ provisionIds: string[] } | undefined)[],
+  texts: readonly ({ provisionIds?: string[] } | undefined)[],
   sources: ProvisionSources,
 ): Citation[] {
   const provisionIds = new Set(texts.flatMap((text) => text?.provisionIds ?? []));
