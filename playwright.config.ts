@@ -16,7 +16,16 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--disable-gpu',
+        // Chromium would start a renderer for the address bar's popups in every context.
+        // This flag replaces Playwright's own, so the last four entries repeat its defaults.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PreloadTopChromeWebUI,PaintHolding,HttpsUpgrades,OptimizationHints,MediaRouter',
+      ],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'uk-UA',
     timezoneId: 'Europe/Kyiv',

@@ -9,7 +9,7 @@ import {
   postQuestion,
   test,
 } from './support/index.ts';
-import { SAMPLE_ANSWER, serveSampleProvision } from './support/sampleAnswer.ts';
+import { SAMPLE_ANSWER, setSampleAnswer } from './support/sampleAnswer.ts';
 
 const QUESTION = 'Який штраф за неявку за повісткою?';
 
@@ -19,8 +19,7 @@ test('a starter prefills Chat, and its conversation is listed in the category', 
   signIn,
 }) => {
   await signIn();
-  await serveSampleProvision(page);
-  server.answerEngine.answer = SAMPLE_ANSWER;
+  await setSampleAnswer(server);
   await page.goto('/');
   await expect(getText(page, '3 з 3')).toBeVisible();
   await checkScreen(page, 'home');
@@ -42,6 +41,9 @@ test('a starter prefills Chat, and its conversation is listed in the category', 
   await expect(getQuestionInput(page)).toHaveValue('А як оскаржити?');
   expect(server.answerEngine.requests).toHaveLength(1);
   await checkScreen(page, 'chat');
+  await expect(getText(page, 'у письмовій формі')).toBeHidden();
+  await getButton(page, 'Текст закону').click();
+  await expect(getText(page, 'у письмовій формі')).toBeVisible();
 
   server.answerEngine.reset();
   await getButton(page, 'Запитати').click();

@@ -1,7 +1,6 @@
 import { readFixturePages } from '../support/documentFixtures.ts';
 import { renderBlurredPage, renderPage } from '../support/renderPage.ts';
 import { analyzeDocument, finishAnalysis, pickPages } from './support/documents.ts';
-import { findChromium } from './support/findChromium.ts';
 import {
   askQuestion,
   checkScreen,
@@ -16,10 +15,7 @@ import {
 
 const [SUMMONS_FRONT, SUMMONS_BACK] = readFixturePages('tcc_summons');
 
-test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
-  permissions: ['camera'],
-});
+test.use({ permissions: ['camera'] });
 
 /** Makes the camera film a canvas. Returns a function that puts an image in front of it. */
 async function replaceCameraStream(page) {

@@ -63,6 +63,8 @@ test('an urgent guide is two taps from Home and leads to related guides', async 
   await expect(getText(page, 'не чиніть опору')).toBeInViewport();
   await checkScreen(page, 'guide');
 
+  await expect(getButton(page, 'Штраф від ТЦК')).toBeHidden();
+  await getButton(page, 'Схожі ситуації').click();
   await getButton(page, 'Штраф від ТЦК').click();
   await expect(getText(page, /17\s000–25\s500\sгрн/)).toBeInViewport();
   await goBack(page);

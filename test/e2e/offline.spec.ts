@@ -10,19 +10,18 @@ import {
   readStorage,
   test,
 } from './support/index.ts';
-import { SAMPLE_ANSWER, serveSampleProvision } from './support/sampleAnswer.ts';
+import { setSampleAnswer } from './support/sampleAnswer.ts';
 
 test('offline: an unopened conversation and its provision are readable after a restart with an expired token', async ({
   page,
   server,
   freeUser,
 }) => {
-  server.answerEngine.answer = SAMPLE_ANSWER;
-  await serveSampleProvision(page);
+  const citedText = (await setSampleAnswer(server)).paragraphs[2];
   await postQuestion(freeUser, 'Що буде за неявку?');
   await page.goto('/');
-  await expect.poll(async () => JSON.stringify(await readStorage(page))).toContain('Абзац 9.');
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/[а-я]|0000-00:|\+38099/);
+  await expect.poll(async () => JSON.stringify(await readStorage(page))).toContain(citedText);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/[а-я]|8073-10:|\+38099/);
 
   server.clock.advanceTime(24 * 60 * 60 * 1000);
   const reconnectServer = await disconnectServer(page, server);
@@ -34,8 +33,8 @@ test('offline: an unopened conversation and its provision are readable after a r
   await expect(getButton(page, 'Запитати')).toBeDisabled();
   await checkScreen(page, 'chat-offline');
 
-  await getButton(page, 'ст. 12-1 ВКТ').click();
-  await expect(getText(page, 'Абзац 9.')).toBeVisible();
+  await getButton(page, 'ст. 210-1 КУпАП').click();
+  await expect(getText(page, citedText)).toBeVisible();
   await reconnectServer();
   await expect(getText(page, 'Немає зв’язку')).toBeHidden();
 });

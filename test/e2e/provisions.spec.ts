@@ -1,3 +1,5 @@
+import { getCatalogAct } from '@legal-rights/content/acts';
+import { importAct } from '../../apps/server/src/features/legislation/importAct.ts';
 import {
   checkScreen,
   expect,
@@ -7,35 +9,74 @@ import {
   recordOpenedUrls,
   test,
 } from './support/index.ts';
-import { SAMPLE_ANSWER, SAMPLE_PROVISION, serveSampleProvision } from './support/sampleAnswer.ts';
+import { setSampleAnswer } from './support/sampleAnswer.ts';
 
-async function openAnswer(page, server, user) {
-  server.answerEngine.answer = SAMPLE_ANSWER;
-  const { conversationId } = await postQuestion(user, 'Що буде за неявку?');
-  await page.goto(`/chat/${conversationId}`);
+const QUESTION = 'Що буде за неявку?';
+
+/** Replaces the text of the fictional code, as a download from the official source would. */
+async function importEdition({ context }, texts) {
+  const lines = texts.map((text) => ({ text }));
+  const download = { status: 'downloaded', editionDate: '2026-03-05', lastModified: null, lines };
+  await importAct(context, { isOfficial: true, downloadAct: async () => download }, getCatalogAct('8073-10'));
+  await context.legislation.refreshIndex();
 }
 
-test('a citation opens the official text at the cited paragraphs', async ({ page, server, freeUser }) => {
-  const openedUrls = await recordOpenedUrls(page);
-  await serveSampleProvision(page);
-  await openAnswer(page, server, freeUser);
-  await getButton(page, 'ст. 12-1 ВКТ').click();
+async function deleteActs({ context }) {
+  await context.pool.query('DELETE FROM "Act"');
+  await context.legislation.refreshIndex();
+}
 
-  await expect(getText(page, 'Абзац 9.')).toBeInViewport();
-  await expect(getText(page, 'Дію абзацу зупинено')).toBeInViewport();
-  await expect(getText(page, 'Редакція від 05.03.2026')).toBeInViewport();
+// The worker's later tests share the server, so the fixture acts are imported again.
+test.afterEach(async ({ server }) => {
+  await deleteActs(server);
+  await server.runJob('update-legislation');
+});
+
+test('a citation opens the imported text, its summary and its official link', async ({
+  page,
+  server,
+  freeUser,
+}) => {
+  const openedUrls = await recordOpenedUrls(page);
+  const provision = await setSampleAnswer(server);
+  const { conversationId } = await postQuestion(freeUser, QUESTION);
+  await page.goto(`/chat/${conversationId}`);
+  await getButton(page, 'ст. 210-1 КУпАП').click();
+
+  await expect(getText(page, provision.paragraphs.at(-1))).toBeVisible();
   await expect(getText(page, 'ще не звірено')).toBeVisible();
   await expect(getText(page, 'Цей переказ написав ШІ')).toBeVisible();
   await checkScreen(page, 'provision');
 
   await getButton(page, /zakon\.rada\.gov\.ua/).click();
-  await expect.poll(() => openedUrls).toEqual([SAMPLE_PROVISION.url]);
+  await expect.poll(() => openedUrls).toEqual([provision.url]);
 });
 
-test('a changed provision is flagged and leads to the current text', async ({ page, server, freeUser }) => {
-  await serveSampleProvision(page, { status: 'changed', confirmedAt: '2027-01-07T22:30:00.000Z' });
-  await openAnswer(page, server, freeUser);
-  await getButton(page, 'ст. 12-1 ВКТ · змінено').click();
+test('a long provision opens at the cited paragraphs', async ({ page, server, freeUser }) => {
+  const paragraphs = Array.from(
+    { length: 14 },
+    (_, index) =>
+      `Абзац ${index + 1}. Особа, яку викликано належним чином, прибуває у визначений строк або повідомляє про причину неявки.`,
+  );
+  const note = '{Дію абзацу десятого зупинено згідно із Законом № 0003-X від 05.03.2026}';
+  await importEdition(server, ['Стаття 12. Неявка за викликом', ...paragraphs.toSpliced(10, 0, note)]);
+  await setSampleAnswer(server, '12', [8, 9]);
+  const { conversationId } = await postQuestion(freeUser, QUESTION);
+  await page.goto(`/chat/${conversationId}`);
+  await getButton(page, 'ст. 12 КУпАП').click();
+
+  await expect(getText(page, 'Абзац 9.')).toBeInViewport();
+  await expect(getText(page, 'Дію абзацу десятого зупинено')).toBeInViewport();
+  await expect(getText(page, 'Редакція від 05.03.2026')).toBeInViewport();
+});
+
+test('a changed provision is flagged and leads to the current text', async ({ page, server, signIn }) => {
+  server.clock.setTime('2027-01-07T22:30:00Z');
+  await setSampleAnswer(server);
+  const { conversationId } = await postQuestion(await signIn(), QUESTION);
+  await importEdition(server, ['Стаття 210-1. Неявка за повісткою', 'Новий текст статті.']);
+  await page.goto(`/chat/${conversationId}`);
+  await getButton(page, 'ст. 210-1 КУпАП · змінено').click();
 
   await expect(getText(page, 'Цю норму змінено')).toBeInViewport();
   await expect(getText(page, 'Верховної Ради 08.01.2027')).toBeVisible();
@@ -46,17 +87,10 @@ test('a changed provision is flagged and leads to the current text', async ({ pa
 
 test('a link opens the summaries of a provision that is not imported, without an account', async ({
   page,
+  server,
 }) => {
-  await serveSampleProvision(page, { paragraphs: [], notes: [] });
-  await page.goto('/law/0000-00/12-1?hash=cited');
-  await expect(getText(page, 'За викликом треба з’явитися вчасно.')).toBeVisible();
+  await deleteActs(server);
+  await page.goto('/law/8073-10/210-1');
+  await expect(getText(page, 'в особливий період загрожує штраф')).toBeVisible();
   await expect(getText(page, 'Офіційний текст ще не завантажено')).toBeVisible();
-});
-
-test('a citation opens the provision that the server has imported', async ({ page, server, freeUser }) => {
-  const { body: provision } = await server.request('GET', '/provisions?actId=8073-10&article=210-1');
-  const { conversationId } = await postQuestion(freeUser, 'Який штраф за неявку за повісткою?');
-  await page.goto(`/chat/${conversationId}`);
-  await getButton(page, /^ст\. 210-1 КУпАП/).click();
-  await expect(getText(page, provision.paragraphs.at(-1))).toBeVisible();
 });

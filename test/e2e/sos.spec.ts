@@ -114,6 +114,20 @@ test('SOS is cancelled by the button and by going back', async ({ page, context 
   await expect.poll(() => readEvents(page)).toMatchObject([{ result: 'cancelled' }, { result: 'cancelled' }]);
 });
 
+test('SOS works above an open dialog, which keeps its typed text', async ({ page, context }) => {
+  await seedContacts(context);
+  await page.goto('/sos/setup');
+  await pauseTimers(page);
+  await getButton(page, 'Додати довірену людину').click();
+  const nameInput = page.getByRole('textbox', { name: 'Ім’я' });
+  await nameInput.fill('Тато');
+  await getButton(page, 'SOS').last().click();
+
+  await expect(page.getByRole('timer')).toHaveText('5');
+  await getButton(page, 'Скасувати').click();
+  await expect(nameInput).toHaveValue('Тато');
+});
+
 test('SOS countdown is accessible', async ({ page, context }) => {
   await seedContacts(context);
   await page.goto('/');
@@ -183,6 +197,10 @@ test('SOS without contacts opens the setup, which validates them and marks a tes
   await getButton(page, 'SOS').click();
   await expect(getButton(page, /^Екстрена допомога/)).toBeVisible();
   await checkScreen(page, 'sos-setup-empty');
+  await getButton(page, 'Додати довірену людину').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await getButton(page, 'SOS').last().click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await addContact(page, 'Соломія', '(099) 000-09-11');
   await addContact(page, 'Марко', '+380990000911');

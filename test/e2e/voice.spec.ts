@@ -1,6 +1,5 @@
 import { FAKE_TRANSCRIPT } from '../../dev/server/FakeTranscriber.ts';
 import { getDuration } from '../support/synthesizeAudio.ts';
-import { findChromium } from './support/findChromium.ts';
 import {
   askQuestion,
   checkScreen,
@@ -11,10 +10,7 @@ import {
   test,
 } from './support/index.ts';
 
-test.use({
-  launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
-  permissions: ['microphone'],
-});
+test.use({ permissions: ['microphone'] });
 
 async function waitForDuration(page, seconds) {
   const getSeconds = async () => Number(/:(\d\d)/.exec(await page.getByRole('timer').innerText())[1]);

@@ -3,6 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { join } from 'node:path';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+/** Both colour schemes render the same DOM, so the result of any other rule is the same in both. */
+const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
 
 /** Waits until the inline styles stop changing. React Native's animations are not CSS animations. */
 async function waitForStableStyles(page: Page): Promise<void> {
@@ -33,6 +35,22 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: join(directory, `${name}.png`) });
 }
 
+/** Runs every rule when `ruleIds` is omitted. */
+async function findSeriousViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  // AxeBuilder evaluates its 1.5 MB source twice per run, even in a page that has already loaded it.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'void 0' : undefined;
+  // Legacy mode only gives up cross-origin frames, and saves opening a second page for each run.
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], runOnly: ruleIds })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
+    );
+}
+
 /** Expects no serious axe violation in dark and in light, and saves screenshots of both and of a narrow phone. */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   // A phone has no hover state.
@@ -40,16 +58,10 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForStableStyles(page);
-    // Legacy mode only gives up cross-origin frames, and saves opening a second page for each run.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .flatMap(({ id, nodes }) =>
-        nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
-      );
+    const seriousViolations = await findSeriousViolations(
+      page,
+      colorScheme === 'dark' ? COLOR_RULE_IDS : undefined,
+    );
     expect.soft(seriousViolations, `axe violations of ${name} in ${colorScheme}`).toEqual([]);
     await saveScreenshot(page, `${name}-${colorScheme}`);
   }
