@@ -37,8 +37,9 @@ export function SheetRow({
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const isRadio = isChecked !== undefined;
-  const hasChevron = onPress !== undefined && trailing === undefined && !isRadio;
   const isDisclosure = isExpanded !== undefined;
+  const isLink = onPress !== undefined && trailing === undefined && !isRadio;
+  const hasChevron = isDisclosure || (isLink && !isTextLarge);
   const disclosureIcon = isExpanded ? 'chevron-up' : 'chevron-down';
   const content = (
     <Row gap="md" style={[styles.row, { borderTopColor: colors.divider }]}>

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     textAlignVertical: 'top',
   },
-  expandedInput: { minHeight: 96, maxHeight: 216 },
+  expandedInput: { minHeight: 96, maxHeight: 264 },
 });

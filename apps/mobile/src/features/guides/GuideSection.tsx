@@ -72,7 +72,7 @@ export const CollapsibleGuideSection = observer(function CollapsibleGuideSection
     <Disclosure
       title={label}
       icon={icon}
-      preview={[...periods].join(' · ') || undefined}
+      preview={[...periods].join(', ') || undefined}
       isExpandedByDefault={collectCitations(items, sources).some((citation) => changes.isChanged(citation))}
     >
       <Column gap="md" style={styles.statements}>

@@ -1,5 +1,4 @@
 import { HOTLINES, type HotlineId } from '@legal-rights/content/hotlines';
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, SheetRow, Text } from '../../ui';
