@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { sendSample } from '../support/routes/index.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 import { setUpRoutes } from './setUpRoutes.ts';
 
 const RANDOM_RUN_COUNT = 4;
@@ -12,7 +13,7 @@ const strings = fc.string({ unit: 'binary' });
 const jsonValues = fc.oneof(strings, fc.jsonValue());
 const files = fc.uint8Array().map((bytes) => new Blob([Uint8Array.of(0xff, 0xd8, 0xff), bytes]));
 
-const { fixture, routes: allRoutes } = await setUpRoutes();
+const { server, fixture, routes: allRoutes } = await setUpRoutes();
 const routes = [];
 for (const route of allRoutes) routes.push({ ...route, sample: await route.createSample() });
 const routesWithBody = routes.filter(({ sample }) => sample.body);
@@ -119,18 +120,23 @@ it.each(routesWithBody)('refuses an oversized body on $name before it is sent', 
   expect(response.statusCode).toBe(413);
 });
 
-it('refuses a fourth unfinished upload of one user', async () => {
-  const headers = {
-    ...fixture.citizen.headers,
-    'Content-Type': 'multipart/form-data; boundary=a',
-    'Content-Length': 1e6,
-  };
-  const uploads = Array.from({ length: 4 }, () =>
+it.each([
+  ['POST /documents', 3],
+  ['POST /transcribe', 4],
+])('limits %s to %i unfinished bodies per user, until they are abandoned', async (name, limit) => {
+  const { headers } = fixture.citizen;
+  server.logLines.length = 0;
+  const uploads = Array.from({ length: limit + 1 }, () =>
     // Destroying an unanswered request emits an error.
-    request(`${fixture.url}/documents`, { method: 'POST', headers }).on('error', () => {}),
+    request(fixture.url + name.split(' ')[1], { method: 'POST', headers }).on('error', () => {}),
   );
-  for (const upload of uploads) upload.flushHeaders();
+  for (const upload of uploads) upload.write('chunk');
   const [response] = await Promise.any(uploads.map((upload) => once(upload, 'response')));
   for (const upload of uploads) upload.destroy();
   expect([response.statusCode, response.headers['retry-after']]).toEqual([503, '5']);
+
+  await waitUntil(() => server.logLines.length === uploads.length);
+  expect(server.logLines.filter((line) => line.includes('"status":500'))).toEqual([]);
+  const { sample } = routes.find((route) => route.name === name);
+  expect((await sendSample(fixture, name, { ...sample, credentials: headers })).status).toBeLessThan(300);
 });

@@ -45,7 +45,10 @@ export async function openLegislation(
   { requiresCompleteIndex, waitsForModel }: OpenOptions = {},
 ): Promise<Legislation> {
   const configuration = parseConfiguration(legislationConfigurationSchema, context.environment);
-  const embedder = createWorkerTextEmbedder(configuration.EMBEDDING_MODEL_DIRECTORY);
+  const embedder = createWorkerTextEmbedder(
+    configuration.EMBEDDING_MODEL_DIRECTORY,
+    configuration.EMBEDDING_THREAD_COUNT,
+  );
   context.resources.defer(() => embedder.close());
   if (waitsForModel) await loadModel(context, embedder);
   else void loadModelWithRetries(context, embedder);

@@ -26,6 +26,8 @@ export interface Route<
   body?: Body;
   /** Default: 32 KiB. */
   maxBodyBytes?: number;
+  /** Called before the body is read, and disposed after the handler. It bounds the large bodies in memory. */
+  acquirePermit?(principal: Principal): Disposable;
   /** A JSON response. Without it, the status is 204 unless the handler returns a `Response`. */
   response?: Result;
   status?: 200 | 201 | 202;

@@ -1,14 +1,11 @@
 import { errorResponseSchema } from '@legal-rights/contracts/errors';
 import type { Hono, MiddlewareHandler } from 'hono';
 import { describeRoute, resolver, validator, type ResponsesWithResolver } from 'hono-openapi';
-import { bodyLimit } from 'hono/body-limit';
 import type { Schema } from 'yup';
 import type { ServerContext } from '../context.ts';
-import { ApiError } from './ApiError.ts';
 import type { Route } from './defineRoute.ts';
+import { limitBody } from './limitBody.ts';
 import { createStandardSchema } from './standardSchema.ts';
-
-const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 
 declare module 'hono' {
   interface ContextVariableMap {
@@ -35,15 +32,6 @@ function createValidators(route: Route): MiddlewareHandler[] {
   );
 }
 
-function limitBody(maxBodyBytes = DEFAULT_MAX_BODY_BYTES): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBodyBytes,
-    onError: () => {
-      throw new ApiError('payload_too_large', `The request body must be at most ${maxBodyBytes} bytes`);
-    },
-  });
-}
-
 /** Adds a route's pipeline: OpenAPI description, access check, body limit, validation, handler. */
 export function registerRoute(app: Hono, context: ServerContext, route: Route, tag: string): void {
   const { status = 200 } = route;
@@ -60,6 +48,7 @@ export function registerRoute(app: Hono, context: ServerContext, route: Route, t
     }),
     async (http, next) => {
       http.set('principal', await route.access.authenticateRequest(context, http));
+      using _permit = route.acquirePermit?.(http.get('principal'));
       await next();
     },
     ...(route.method === 'GET' ? [] : [limitBody(route.maxBodyBytes)]),

@@ -68,10 +68,9 @@ export const documentsFeature: Feature = {
         status: 202,
         response: documentUploadResponseSchema,
         openApi: { requestBody: UPLOAD_BODY },
-        async handleRequest({ principal, http, headers }) {
-          using _permit = uploadLimiter.acquirePermit(principal.id);
-          return await uploadDocument(context, principal.id, http.req.raw, headers['idempotency-key']);
-        },
+        acquirePermit: ({ id }) => uploadLimiter.acquirePermit(id),
+        handleRequest: ({ principal, http, headers }) =>
+          uploadDocument(context, principal.id, http.req.raw, headers['idempotency-key']),
       }),
       defineRoute({
         method: 'GET',

@@ -61,6 +61,8 @@ export async function runAnswerAttempt(
   userId: string,
   beginAttempt: (scope: UserTransaction) => Promise<PendingAnswer | undefined>,
 ): Promise<PendingAnswer | undefined> {
+  // Under overload, a refusal must not cost a transaction.
+  context.concurrencyLimiter.assertCapacity();
   await checkRateLimit(context, UNBILLED_LIMIT, userId);
   using permits = new DisposableStack();
   const pendingAnswer = await runUserTransaction(context, userId, async (scope) => {
