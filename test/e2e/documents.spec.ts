@@ -63,7 +63,7 @@ test('acceptance 6: a photographed two-page summons opens as a document conversa
   await expect(getText(page, /Це виклик до територіального центру/)).toBeVisible();
   await expect(getText(page, '23 березня 2027 року, вівторок')).toBeVisible();
   await expect(getText(page, /^Ризиковані пункти$/)).toBeVisible();
-  await expect(getText(page, /не означає, що документ безпечно підписувати/)).toBeVisible();
+  await expect(getText(page, /не виявлено/i)).toContainText('перевірка могла їх пропустити');
   await checkScreen(page, 'document-summons');
   expect((await proUser.request('GET', '/conversations')).body.conversations).toMatchObject([
     { kind: 'document', title: 'Повістка до ТЦК', category: 'tcc' },

@@ -49,7 +49,10 @@ function ListCard({
 
 /** The first answer of a `document` conversation. */
 export function AnalysisView({ answer, analysis, conversation }: Props): ReactElement {
-  const { questionAnswer, signingCaution, disclaimer } = analysis;
+  const { questionAnswer, riskyClauses, disclaimer } = analysis;
+  const cautionLines = analysis.signingCaution.split('\n');
+  // Without risky clauses, the last line of `signingCaution` warns that the check can miss them.
+  const noRiskWarning = riskyClauses.length === 0 ? cautionLines.pop() : undefined;
   return (
     <Column gap="lg">
       <CorrectionBanner correction={answer.correction} />
@@ -60,9 +63,9 @@ export function AnalysisView({ answer, analysis, conversation }: Props): ReactEl
         </FolderCard>
       )}
       <FolderCard label={t`Чи підписувати?`} icon="draw-pen" tone="caution">
-        <AnswerBlocks text={signingCaution} disclaimer={disclaimer} />
+        <AnswerBlocks text={cautionLines.join('\n')} disclaimer={disclaimer} />
       </FolderCard>
-      <RiskyClausesCard clauses={analysis.riskyClauses} />
+      <RiskyClausesCard clauses={riskyClauses} emptyMessage={noRiskWarning} />
       <DeadlinesCard analysis={analysis} />
       <ListCard label={t`Обов’язки та права`} items={analysis.obligations} />
       <ListCard

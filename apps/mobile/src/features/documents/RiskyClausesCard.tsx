@@ -4,12 +4,17 @@ import { Fragment, type ReactElement } from 'react';
 import { Column, Divider, FolderCard, Quote, Text } from '../../ui';
 import { CitationChips } from '../provisions/CitationChips';
 
-export function RiskyClausesCard({ clauses }: { clauses: RiskyClause[] }): ReactElement | null {
+interface Props {
+  clauses: RiskyClause[];
+  /** Shown when `clauses` is empty. */
+  emptyMessage: string | undefined;
+}
+
+export function RiskyClausesCard({ clauses, emptyMessage }: Props): ReactElement {
   const clauseCount = clauses.length;
-  // `signingCaution` already states that no risky clause was found.
-  if (clauseCount === 0) return null;
   return (
-    <FolderCard label={t`Ризиковані пункти`} tone="danger">
+    <FolderCard label={t`Ризиковані пункти`} tone={clauseCount > 0 ? 'danger' : 'primary'}>
+      {clauseCount === 0 && <Text>{emptyMessage}</Text>}
       {clauses.map(({ title, quote, pageNumber, explanation, citations }, index) => {
         const clauseNumber = index + 1;
         return (
