@@ -167,6 +167,21 @@ describe('provision hash', () => {
   });
 });
 
+it.each([
+  ['пунктом 21 цих Правил', 'пунктом 2-1 цих Правил'],
+  ['пунктах 11 та 21 цих Правил', 'пунктах 1-1 та 2-1 цих Правил'],
+  ['пунктом 11 цих Правил', 'пунктом 11 цих Правил'],
+  ['пунктом 21 Правил торгівлі', 'пунктом 21 Правил торгівлі'],
+])('reads the reference «%s» as «%s» and keeps the hash', (reference, expected) => {
+  const [actualPoint, expectedPoint] = [reference, expected].map((text) =>
+    parseText(`1. Раз.\n1-1. Два.\n2. Три.\n2-1. Ще.\n6. Далі.\n11. Див. ${text}.`, {
+      structure: 'points',
+    }).at(-1),
+  );
+  expect(getTexts(actualPoint)).toEqual([`11. Див. ${expected}.`]);
+  expect(actualPoint.hash).toBe(expectedPoint.hash);
+});
+
 it('recovers every article and paragraph, wherever history notes and blank lines stand', async () => {
   const sentence = fc.stringMatching(/^Слово( [а-я]{1,8}){1,6}\.$/);
   const noise = fc.constantFrom(

@@ -7,6 +7,7 @@ import { parseArticles } from './parseArticles.ts';
 import { ANNEX_HEADING, APPROVAL_STAMP, parseAttachments } from './parseAttachments.ts';
 import { parsePoints } from './parsePoints.ts';
 import { readLines, type SourceLine } from './readLines.ts';
+import { restorePointReferences } from './restorePointReferences.ts';
 import { dropSignature, MAIN_SCOPE, splitLines, type Segment } from './segment.ts';
 
 type ActStructure = Pick<CatalogAct, 'actId' | 'structure' | 'articleRangesInForce' | 'repealedBy'>;
@@ -77,5 +78,6 @@ export function parseAct(act: ActStructure, sourceLines: readonly SourceLine[]):
     // An excluded article's number can be reused by a later article.
     if (!isTaken) provisionsById.set(provision.id, provision);
   }
-  return [...provisionsById.values()];
+  const provisions = [...provisionsById.values()];
+  return act.structure === 'articles' ? provisions : restorePointReferences(provisions);
 }
