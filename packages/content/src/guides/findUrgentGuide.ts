@@ -25,7 +25,8 @@ const COERCION = matchAny(
   words.FORCED_MOBILISATION,
 );
 const SPEAKER_COERCION = matchNear(words.SPEAKER_AS_OBJECT, COERCION);
-const RELATIVE_COERCION = matchNear(words.RELATIVE_AS_OBJECT, COERCION);
+const RELATIVE_COERCION = matchAny(matchNear(words.RELATIVE_AS_OBJECT, COERCION), words.RELATIVE_IN_CUSTODY);
+const MISTREATMENT = matchAny(words.VIOLENCE, words.INTERROGATION, COERCION);
 
 const VIOLENCE_RULES: Rule[] = [
   ['domestic-violence', words.DOMESTIC_CONTEXT],
@@ -103,6 +104,9 @@ const DETECTED_GUIDE_IDS = new Set(
   [...VIOLENCE_RULES, ...CUSTODY_RULES, ...INVESTIGATION_RULES].map(([guideId]) => guideId),
 );
 const MIN_SIMILARITY_SCORE = 0.33;
+/** These situations continue, however long ago they began. */
+const LASTING_GUIDE_IDS = ['domestic-violence', 'relative-detained'];
+const DETAINEE_GUIDE_IDS = ['official-violence', 'interrogation'];
 
 function applyRules(rules: readonly Rule[], sequence: string): string | undefined {
   return rules.find(([, ...patterns]) => patterns.every((pattern) => hasMatch(sequence, pattern)))?.[0];
@@ -110,7 +114,13 @@ function applyRules(rules: readonly Rule[], sequence: string): string | undefine
 
 function detectCustody(sequence: string): string | undefined {
   if (hasMatch(sequence, SPEAKER_COERCION)) return applyRules(CUSTODY_RULES, sequence);
-  const personalSequence = removeMatches(sequence, words.THING_AS_OBJECT);
+  // A creditor arrests property, even where the text does not name it.
+  const isAboutDebt =
+    hasMatch(sequence, words.DEBT) && !hasMatch(sequence, matchAny(OFFICIAL, RELATIVE_COERCION));
+  const personalSequence = removeMatches(
+    sequence,
+    isAboutDebt ? matchAny(words.THING_AS_OBJECT, words.ARREST) : words.THING_AS_OBJECT,
+  );
   const guideId = applyRules(CUSTODY_RULES, personalSequence);
   return guideId && hasMatch(personalSequence, RELATIVE_COERCION) ? 'relative-detained' : guideId;
 }
@@ -124,16 +134,59 @@ function detectBySimilarity(sequence: string): string | undefined {
     .find(({ guide, score }) => score >= MIN_SIMILARITY_SCORE && DETECTED_GUIDE_IDS.has(guide.id))?.guide.id;
 }
 
-/**
- * Returns the guide whose immediate steps fit a text about violence, detention, being taken to the ТЦК, a search
- * or an interrogation. Tense is ignored: a missed emergency costs more than steps shown needlessly.
- */
-export function findUrgentGuide(text: string): Guide | undefined {
-  const sequence = removeMatches(createWordSequence(text), words.HARMLESS_PHRASE);
-  const guideId =
+function detectGuideId(sequence: string): string | undefined {
+  return (
     applyRules(VIOLENCE_RULES, sequence) ??
     detectCustody(sequence) ??
     applyRules(INVESTIGATION_RULES, sequence) ??
-    detectBySimilarity(sequence);
+    detectBySimilarity(sequence)
+  );
+}
+
+function isPastEvent(sequence: string): boolean {
+  return (
+    hasMatch(sequence, matchAny(words.DISTANT_PAST, words.CLOSED_CASE)) &&
+    !hasMatch(sequence, words.PRESENT_TIME)
+  );
+}
+
+/** Removes the clauses that are dated a week or more ago, and all that precedes the end of a criminal case. */
+function removePastEvents(sequence: string): string {
+  const clauses = sequence.split(/(?<= )(?:[.аи]|але|но)(?= )/);
+  return clauses
+    .slice(clauses.findLastIndex((clause) => hasMatch(clause, words.CLOSED_CASE)) + 1)
+    .filter((clause) => !hasMatch(clause, words.DISTANT_PAST) || hasMatch(clause, words.PRESENT_TENSE_VERB))
+    .join('.');
+}
+
+/** Tests whether the author asks for a relative whom officials hold, and so cannot follow the detainee's steps. */
+function isAskedByRelative(sequence: string): boolean {
+  return (
+    hasMatch(
+      sequence,
+      matchNear(words.RELATIVE_AS_OBJECT, MISTREATMENT, matchWords('я, ми, про, щодо, справ*, дел[оуе]')),
+    ) &&
+    !hasMatch(sequence, matchAny(words.SPEAKER_AS_OBJECT, matchWords('я (в|у|на)'))) &&
+    hasMatch(sequence, matchAny(COERCION, words.POLICE_STATION))
+  );
+}
+
+/** Tests whether `text` dates something a week or more ago, and nothing now. */
+export function mentionsPastEvent(text: string): boolean {
+  return isPastEvent(createWordSequence(text));
+}
+
+/**
+ * Returns the guide whose immediate steps fit a text about violence, detention, being taken to the ТЦК, a search
+ * or an interrogation. An undated event counts as current: a missed emergency costs more than needless steps.
+ */
+export function findUrgentGuide(text: string): Guide | undefined {
+  const sequence = removeMatches(createWordSequence(text), words.HARMLESS_PHRASE);
+  let guideId = detectGuideId(sequence);
+  if (guideId !== undefined && !LASTING_GUIDE_IDS.includes(guideId)) {
+    if (isPastEvent(sequence)) guideId = detectGuideId(removePastEvents(sequence));
+    else if (DETAINEE_GUIDE_IDS.includes(guideId) && isAskedByRelative(sequence))
+      guideId = 'relative-detained';
+  }
   return guideId === undefined ? undefined : findGuide(guideId);
 }

@@ -40,6 +40,7 @@ import personalSearch from '../../data/guides/personal-search.json' with { type:
 import phoneSearch from '../../data/guides/phone-search.json' with { type: 'json' };
 import policeDocumentCheck from '../../data/guides/police-document-check.json' with { type: 'json' };
 import relativeDetained from '../../data/guides/relative-detained.json' with { type: 'json' };
+import rentalDeposit from '../../data/guides/rental-deposit.json' with { type: 'json' };
 import resignation from '../../data/guides/resignation.json' with { type: 'json' };
 import roadAccident from '../../data/guides/road-accident.json' with { type: 'json' };
 import summonsByPost from '../../data/guides/summons-by-post.json' with { type: 'json' };
@@ -98,6 +99,7 @@ export const GUIDE_FILES = [
   unpaidWages,
   landlordLockout,
   leaseTermination,
+  rentalDeposit,
   frozenAccount,
   debtCollectors,
   courtOrder,

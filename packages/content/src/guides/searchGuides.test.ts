@@ -71,6 +71,13 @@ describe('findMatchingGuides', () => {
     expect(findMatchingGuides('Як оскаржити штраф?', ['8073-10:14-2'])[0]?.id).toBe('camera-fine');
   });
 
+  it('adds the guide whose main provision is the first citation', () => {
+    expect(getIds(findMatchingGuides('Який штраф за неявку за повісткою?', ['8073-10:210-1']))).toEqual([
+      'missed-summons',
+      'tcc-fine',
+    ]);
+  });
+
   it('returns at most three distinct guides for any text', async () => {
     const question = fc.constantFrom(...GUIDES.flatMap((guide) => guide.questions));
     await fc.assert(

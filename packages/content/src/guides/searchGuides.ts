@@ -9,7 +9,7 @@ const MIN_SEARCH_SCORE_RATIO = 0.35;
 const MAX_MATCH_COUNT = 3;
 const MIN_MATCH_SCORE_RATIO = 0.7;
 const MIN_MATCH_SCORE = 0.23;
-const CITATION_FACTORS = { governing: 1.6, mentioned: 1, absent: 0.6 };
+const CITATION_FACTORS = { primary: 1.9, governing: 1.6, mentioned: 1, absent: 0.6 };
 
 function selectGuides(text: string, scores: GuideScore[], minScoreRatio: number, maxCount: number): Guide[] {
   const minScore = (scores[0]?.score ?? 0) * minScoreRatio;
@@ -25,6 +25,7 @@ export function searchGuides(query: string): Guide[] {
 
 function getCitationFactor(guide: Guide, citedProvisionIds: readonly ProvisionId[]): number {
   if (citedProvisionIds.length === 0) return 1;
+  if (citedProvisionIds[0] === guide.provisionIds[0]) return CITATION_FACTORS.primary;
   if (citedProvisionIds.some((id) => guide.provisionIds.includes(id))) return CITATION_FACTORS.governing;
   return citedProvisionIds.some((id) => id in guide.sources)
     ? CITATION_FACTORS.mentioned
