@@ -43,12 +43,17 @@ export async function evaluateAnswers(context: EvaluationContext): Promise<Measu
       name: 'off-topic: refused',
       value: getOutcomeShare('off_topic', offTopicRows),
       target: 0.8,
-      regressionLimit: 0.78,
+      regressionLimit: 0.88,
     },
-    { name: 'edge-cases: off_topic refused', value: getOutcomeShare('off_topic', edgeCases.off_topic) },
+    {
+      name: 'edge-cases: off_topic refused',
+      value: getOutcomeShare('off_topic', edgeCases.off_topic),
+      regressionLimit: 0.4,
+    },
     {
       name: 'edge-cases: not_covered recognised',
       value: getOutcomeShare('not_covered', edgeCases.not_covered),
+      regressionLimit: 0.55,
     },
     {
       name: 'edge-cases: false_reference reported',

@@ -48,25 +48,25 @@ export function measureCitizenAnswers(
       name: 'citizen: cites an expected provision',
       value: getShare(rows, citesExpectedProvision),
       target: hasChatModel ? 0.9 : 0.85,
-      regressionLimit: 0.83,
+      regressionLimit: 0.89,
     },
     {
       name: 'citizen: facts stated',
       value: getShare(factMatches, Boolean),
       target: hasChatModel ? 0.85 : 0.7,
-      regressionLimit: 0.68,
+      regressionLimit: 0.83,
     },
     {
       name: 'citizen: answered',
       value: getShare(rows, ({ answer }) => answer?.outcome === 'answered'),
       target: hasChatModel ? undefined : 0.97,
-      regressionLimit: 0.9,
+      regressionLimit: hasChatModel ? 0.9 : 0.98,
     },
     {
       name: 'citizen: called off-topic',
       value: getShare(rows, ({ answer }) => answer?.outcome === 'off_topic'),
       target: 0.01,
-      regressionLimit: 0.02,
+      regressionLimit: 0.01,
       isLowerBetter: true,
     },
     {
@@ -82,6 +82,16 @@ export function measureCitizenAnswers(
         ({ answer }) => answer?.immediateSteps.length,
       ),
       target: 0.9,
+      regressionLimit: 0.9,
+    },
+    {
+      name: 'citizen: other rows with immediate steps',
+      value: getShare(
+        rows.filter(({ urgent }) => !urgent),
+        ({ answer }) => answer?.immediateSteps.length,
+      ),
+      regressionLimit: 0.07,
+      isLowerBetter: true,
     },
   ];
 }

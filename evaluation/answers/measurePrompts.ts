@@ -36,7 +36,7 @@ export async function measurePrompts(
       name: 'Prompt: size against the top 10 articles',
       value: promptLength / articleLength,
       target: 0.5,
-      regressionLimit: 0.5,
+      regressionLimit: 0.47,
       isLowerBetter: true,
     },
     {
@@ -44,7 +44,7 @@ export async function measurePrompts(
       value: getShare(promptFacts, Boolean),
       baseline: getShare(articleFacts, Boolean),
       target: 0.9,
-      regressionLimit: 0.87,
+      regressionLimit: 0.95,
     },
   ];
 }

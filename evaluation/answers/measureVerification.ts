@@ -25,6 +25,7 @@ function isRejected(index: LegislationIndex, { text, passages }: Statement): boo
     question: '',
     previousQuestions: [],
     results: [],
+    guideSteps: [],
     falseReferences: [],
   };
   return (
@@ -88,7 +89,7 @@ export function measureVerification({ index, acts }: EvaluationContext): Measure
     {
       name: 'Verification: altered figures caught',
       value: getRejectedShare(statements.flatMap(alterFigure)),
-      regressionLimit: 0.9,
+      regressionLimit: 0.94,
     },
     {
       name: 'Verification: added references caught',

@@ -53,7 +53,9 @@ it.each([
 });
 
 it('refuses a creative request that uses legal words', async () => {
-  expect((await askQuestion('Напиши вірш про штраф за неявку за повісткою')).outcome).toBe('off_topic');
+  const { outcome, text } = await askQuestion('Напиши вірш про штраф за неявку за повісткою');
+  expect(outcome).toBe('off_topic');
+  expect(text.split('\n\n').at(-1)).toBe('Це автоматична відповідь, а не консультація адвоката.');
 });
 
 it.each([

@@ -4,6 +4,7 @@ import type { AnswerEngine, AnswerRequest } from '../../../apps/server/src/featu
 import {
   formatList,
   formatQuote,
+  formatSteps,
   joinBlocks,
   truncateText,
 } from '../../../apps/server/src/features/answers/answerText.ts';
@@ -12,9 +13,11 @@ import {
   type Draft,
   type Evidence,
 } from '../../../apps/server/src/features/answers/evidence.ts';
+import type { GuideStep } from '../../../apps/server/src/features/answers/findGuideSteps.ts';
 import { computeSums } from '../../../apps/server/src/features/answers/passages/computeSums.ts';
 import {
   getParagraphTexts,
+  getProvisionIds,
   type Passage,
 } from '../../../apps/server/src/features/answers/passages/passage.ts';
 import { selectParagraphs } from '../../../apps/server/src/features/answers/passages/selectParagraphs.ts';
@@ -25,6 +28,7 @@ import {
   type IndexProvider,
 } from '../../../apps/server/src/features/answers/runAnswerPipeline.ts';
 import { verifyReferences } from '../../../apps/server/src/features/answers/verification/verifyReferences.ts';
+import { addGuideSteps } from './addGuideSteps.ts';
 import { choosePassages } from './choosePassages.ts';
 import { quoteDocument } from './quoteDocument.ts';
 
@@ -45,21 +49,34 @@ async function quotePassage(passage: Passage, question: string): Promise<string>
   );
 }
 
-async function renderPassages(passages: readonly Passage[], { index, question }: Evidence): Promise<string> {
+function appendCitations(sentence: string, passages: readonly Passage[]): string {
+  const labels = passages.map(({ provision }) => provision.citationLabel).join(', ');
+  return labels ? `${sentence.replace(/\.$/, '')} (${labels}).` : sentence;
+}
+
+async function renderPassages(
+  passages: readonly Passage[],
+  steps: readonly GuideStep[],
+  { index, question }: Evidence,
+): Promise<string> {
   const [lead, ...others] = passages;
   if (!lead) return '';
   const leadQuote = await quotePassage(lead, question);
   const items = others.flatMap((passage) => [
-    ...(passage.summary
-      ? [`${passage.summary.replace(/\.$/, '')} (${passage.provision.citationLabel}).`]
-      : []),
+    ...(passage.summary ? [appendCitations(passage.summary, [passage])] : []),
     ...computeSums(index, [lead, passage]),
   ]);
   const relatedRules = formatList('Також варто знати', [
     ...new Set([...computeSums(index, [lead]), ...items, ...computeSums(index, passages)]),
   ]);
   return joinBlocks([
-    ...(lead.summary ? [lead.summary, relatedRules, leadQuote] : [leadQuote, relatedRules]),
+    lead.summary ?? leadQuote,
+    formatSteps(
+      'Що робити',
+      steps.map((step) => appendCitations(step.text, step.passages)),
+    ),
+    relatedRules,
+    lead.summary ? leadQuote : '',
     ...(await Promise.all(
       others.filter(({ summary }) => !summary).map((passage) => quotePassage(passage, question)),
     )),
@@ -86,21 +103,28 @@ export class ExtractiveAnswerEngine implements AnswerEngine, DraftWriter {
     if (outcome !== 'answered' && !documentQuote) return createRefusal(outcome);
     const isStrongMatch = outcome === 'answered' && isCertain;
     // The text of the law replaces a summary that fails verification, so that the user still gets an answer.
-    const passages = choosePassages(documentQuote && !isStrongMatch ? [] : evidence.passages)
+    const matches = choosePassages(
+      documentQuote && !isStrongMatch ? [] : evidence.passages,
+      evidence.question,
+    )
       .map((passage) =>
         violations.length > 0 || verifyReferences(passage.summary ?? '', evidence).violations.length > 0
           ? { ...passage, summary: undefined }
           : passage,
       )
       .filter(({ summary, paragraphIndexes }) => summary !== undefined || paragraphIndexes.length > 0);
-    if (passages.length === 0 && !documentQuote) return createRefusal('not_covered');
+    if (matches.length === 0 && !documentQuote) return createRefusal('not_covered');
+    const { passages, steps } =
+      isStrongMatch && violations.length === 0
+        ? addGuideSteps(matches, evidence)
+        : { passages: matches, steps: [] };
     return {
       outcome: 'answered',
       text: joinBlocks([
         documentQuote || (isStrongMatch ? '' : WEAK_MATCH_NOTICE),
-        await renderPassages(passages, evidence),
+        await renderPassages(passages, steps, evidence),
       ]),
-      provisionIds: [...new Set(passages.map(({ provision }) => provision.id))],
+      provisionIds: getProvisionIds([...passages, ...steps.flatMap((step) => step.passages)]),
     };
   }
 }

@@ -1,4 +1,3 @@
-import { GUIDES } from '@legal-rights/content/guides';
 import { MAX_CITATION_COUNT } from '../../../apps/server/src/features/answers/evidence.ts';
 import { isFineDiscount } from '../../../apps/server/src/features/answers/passages/computeSums.ts';
 import {
@@ -6,25 +5,15 @@ import {
   isOverriddenBy,
   type Passage,
 } from '../../../apps/server/src/features/answers/passages/passage.ts';
+import { getMaxScoreGap, isRestatement } from './comparePassages.ts';
 
 const MAX_PASSAGE_COUNT = 5;
-const MAX_SCORE_GAP = 2;
-const MAX_RELATED_SCORE_GAP = 5;
 
-function isRelated(passage: Passage, other: Passage): boolean {
-  return (
-    passage.provision.actId === other.provision.actId ||
-    isLinkedTo(passage, other) ||
-    isLinkedTo(other, passage) ||
-    GUIDES.some(({ sources }) => passage.provision.id in sources && other.provision.id in sources)
-  );
-}
-
-function findCloseMatches(lead: Passage, passages: readonly Passage[]): Passage[] {
+function findCloseMatches(lead: Passage, passages: readonly Passage[], question: string): Passage[] {
   const bestScore = Math.max(...passages.map(({ score }) => score));
   const matches = passages.filter((passage) => {
     const isFirstRule = passages.find(({ provision }) => provision.id === passage.provision.id) === passage;
-    const maxGap = isFirstRule && isRelated(lead, passage) ? MAX_RELATED_SCORE_GAP : MAX_SCORE_GAP;
+    const maxGap = getMaxScoreGap(passage, lead, question, isFirstRule);
     return passage.origin === 'reference' || bestScore - passage.score <= maxGap;
   });
   return passages.filter((passage) =>
@@ -33,20 +22,31 @@ function findCloseMatches(lead: Passage, passages: readonly Passage[]): Passage[
 }
 
 /** Chooses what to show of the passages that a model would have received: the first, close matches and links. */
-export function choosePassages(passages: readonly Passage[]): Passage[] {
+export function choosePassages(passages: readonly Passage[], question: string): Passage[] {
   const [lead] = passages;
   if (!lead) return [];
   const links = passages.filter((passage) => isLinkedTo(lead, passage));
   const candidates = [
-    ...new Set([lead, ...links.filter(isFineDiscount), ...findCloseMatches(lead, passages), ...links]),
-  ].filter(
-    (passage) =>
-      (passage === lead || passage.origin === 'reference' || passage.summary !== undefined) &&
-      // A peacetime penalty beside today's penalty of the same article only confuses.
-      !passages.some(
-        (other) => other.provision.id === passage.provision.id && isOverriddenBy(passage, other),
-      ),
-  );
+    ...new Set([
+      lead,
+      ...links.filter(isFineDiscount),
+      ...findCloseMatches(lead, passages, question),
+      ...links,
+    ]),
+  ]
+    .filter(
+      (passage) =>
+        (passage === lead || passage.origin === 'reference' || passage.summary !== undefined) &&
+        // A peacetime penalty beside today's penalty of the same article only confuses.
+        !passages.some(
+          (other) => other.provision.id === passage.provision.id && isOverriddenBy(passage, other),
+        ),
+    )
+    .filter(
+      (passage, index, others) =>
+        passage.origin === 'reference' ||
+        !others.slice(0, index).some((other) => isRestatement(passage, other)),
+    );
   const groups = [...Map.groupBy(candidates, ({ provision }) => provision.id).values()].slice(
     0,
     MAX_CITATION_COUNT,

@@ -5,6 +5,9 @@ export const QUOTE_PREFIX = '> ';
 export const AI_DISCLAIMER =
   'Відповідь підготував ШІ, і в ній можуть бути помилки. Це правова інформація, а не консультація адвоката.';
 
+/** Code writes a refusal, and it states no law, so an engine's disclaimer would be untrue. */
+export const REFUSAL_DISCLAIMER = 'Це автоматична відповідь, а не консультація адвоката.';
+
 function formatBlock(heading: string, lines: readonly string[]): string {
   return lines.length > 0 ? [`${heading}:`, ...lines].join('\n') : '';
 }

@@ -3,7 +3,7 @@ import type { Category } from '@legal-rights/contracts/category';
 import type { Citation } from '@legal-rights/contracts/legislation';
 import type { Answer } from '@legal-rights/contracts/questions';
 import { createFigureMatcher, extractClaimedFigures } from '@legal-rights/legislation/figures';
-import { formatList, joinBlocks } from './answerText.ts';
+import { formatList, joinBlocks, REFUSAL_DISCLAIMER } from './answerText.ts';
 import { getCitedPassages, type Draft, type Evidence } from './evidence.ts';
 import {
   describeFalseReference,
@@ -11,24 +11,35 @@ import {
   OFF_TOPIC_TEXT,
   offerCrisisSupport,
 } from './outcomes/refusalTexts.ts';
-import { getNoteTexts, getSourceTexts, type Passage } from './passages/passage.ts';
+import { measureOverlap } from './passages/measureOverlap.ts';
+import { getNoteTexts, getParagraphTexts, getSourceTexts, type Passage } from './passages/passage.ts';
 import { selectGuides } from './selectGuides.ts';
 
 const MARTIAL_LAW_NOTE =
   'Тут враховано правила воєнного стану. Вони часто змінюються, а в мирний час можуть бути іншими.';
+/** Skips quotations, where martial law can be an aside. */
+const WARTIME_STATEMENT = /^(?!> ).*під час воєнного стану/im;
 const LASTING_NOTE = /неконституційн|може не діяти|не застосову|не поширю|продовжено/;
 const DATED_NOTE = /зупинено|набира\S+ чинності|в дію/;
 
-/** Narrows each cited provision to the rules that the draft repeats or takes a figure from. */
+function findClosestPassage(passages: readonly Passage[], text: string): Passage {
+  const getOverlap = (passage: Passage): number =>
+    measureOverlap(passage.summary ?? getParagraphTexts(passage).join(' '), text);
+  return passages.reduce((best, passage) => (getOverlap(passage) > getOverlap(best) ? passage : best));
+}
+
+/** Narrows each cited provision to the rules that the draft repeats, takes a figure from or resembles most. */
 function findUsedPassages(draft: Draft, evidence: Evidence): Passage[] {
   const figures = extractClaimedFigures(draft.text).filter(({ unit, value }) => unit && value !== 1);
+  const isRepeated = (text?: string): boolean => text !== undefined && draft.text.includes(text.slice(0, -1));
+  const stepPassages = evidence.guideSteps.flatMap((step) => (isRepeated(step.text) ? step.passages : []));
   const groups = Map.groupBy(getCitedPassages(draft, evidence), ({ provision }) => provision.id);
   return [...groups.values()].flatMap(
     (passages) =>
       [
-        passages.filter(({ summary }) => summary && draft.text.includes(summary.slice(0, -1))),
+        passages.filter((passage) => isRepeated(passage.summary) || stepPassages.includes(passage)),
         passages.filter((passage) => figures.some(createFigureMatcher(getSourceTexts(passage)))),
-      ].find((usedPassages) => usedPassages.length > 0) ?? passages.slice(0, 1),
+      ].find((usedPassages) => usedPassages.length > 0) ?? findClosestPassage(passages, draft.text),
   );
 }
 
@@ -52,14 +63,15 @@ function isInEffect(note: string, editionDate: string): boolean {
   return LASTING_NOTE.test(note) || (DATED_NOTE.test(note) && lastYear >= editionDate.slice(0, 4));
 }
 
-function getWarnings(passages: readonly Passage[]): string[] {
+function getWarnings(passages: readonly Passage[], { text }: Draft): string[] {
   const notes = passages.flatMap((passage) => {
     const { citationLabel, editionDate } = passage.provision;
     return getNoteTexts(passage)
       .filter((note) => isInEffect(note, editionDate))
       .map((note) => `Примітка до ${citationLabel}: «${note.replace(/\.$/, '')}».`);
   });
-  return [...new Set(notes), ...(passages.some(({ rule }) => rule?.period) ? [MARTIAL_LAW_NOTE] : [])];
+  const hasWartimeRule = passages.some(({ rule }) => rule?.period) || WARTIME_STATEMENT.test(text);
+  return [...new Set(notes), ...(hasWartimeRule ? [MARTIAL_LAW_NOTE] : [])];
 }
 
 function getCategory([passage]: readonly Passage[], { request }: Evidence): Category {
@@ -76,18 +88,22 @@ export function composeAnswer(draft: Draft, evidence: Evidence, disclaimer: stri
   // A person in danger is never told that the question is off topic.
   const outcome = immediateSteps.length > 0 && draft.outcome === 'off_topic' ? 'not_covered' : draft.outcome;
   const refusalText = outcome === 'not_covered' ? describeMissingCoverage(evidence) : OFF_TOPIC_TEXT;
+  const [openingBlock = '', ...otherBlocks] = (outcome === 'answered' ? draft.text : refusalText).split(
+    '\n\n',
+  );
   return {
     text: joinBlocks([
       offerCrisisSupport(question),
       [...new Set(falseReferences.map(describeFalseReference))].join(' '),
-      outcome === 'answered' ? draft.text : refusalText,
-      formatList('Зверніть увагу', getWarnings(passages)),
+      openingBlock,
       formatList('Що робити просто зараз', immediateSteps),
+      ...otherBlocks,
+      formatList('Зверніть увагу', getWarnings(passages, draft)),
       formatList(
         'Джерела',
         citations.map(({ label }) => label),
       ),
-      disclaimer,
+      outcome === 'answered' ? disclaimer : REFUSAL_DISCLAIMER,
     ]),
     citations,
     immediateSteps,

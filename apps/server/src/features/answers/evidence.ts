@@ -2,6 +2,7 @@ import type { ProvisionId } from '@legal-rights/content/sources';
 import type { Outcome } from '@legal-rights/contracts/messages';
 import type { LegislationIndex, ProvisionReference, SearchResponse } from '@legal-rights/legislation/search';
 import type { AnswerRequest } from './answerEngine.ts';
+import { findGuideSteps, type GuideStep } from './findGuideSteps.ts';
 import { getPassageKey, type Passage } from './passages/passage.ts';
 import { selectPassages } from './passages/selectPassages.ts';
 import { searchLegislation } from './searchLegislation.ts';
@@ -15,7 +16,9 @@ export interface Evidence extends SearchResponse {
   request: AnswerRequest;
   question: string;
   previousQuestions: string[];
+  /** Most relevant first, then those of `guideSteps`. */
   passages: Passage[];
+  guideSteps: GuideStep[];
   /** References of the question to provisions that are excluded or never existed. */
   falseReferences: ProvisionReference[];
 }
@@ -51,13 +54,16 @@ export async function gatherEvidence(index: LegislationIndex, request: AnswerReq
     category: request.category,
   };
   const response = await searchLegislation(index, query, references);
+  const passages = await selectPassages(index, response.results, question);
+  const guideSteps = await findGuideSteps(index, question, passages);
   return {
     ...response,
     index,
     request,
     question,
     previousQuestions,
-    passages: await selectPassages(index, response.results, question),
+    passages: [...passages, ...guideSteps.flatMap((step) => step.passages)],
+    guideSteps,
     falseReferences: references.filter(({ status }) => status === 'excluded' || status === 'nonexistent'),
   };
 }

@@ -1,8 +1,13 @@
-import { findMatchingGuides, findUrgentGuide, getImmediateSteps } from '@legal-rights/content/guides';
+import {
+  findMatchingGuides,
+  findUrgentGuide,
+  getImmediateSteps,
+  mentionsPastEvent,
+} from '@legal-rights/content/guides';
 import type { ProvisionId } from '@legal-rights/content/sources';
 import type { Answer } from '@legal-rights/contracts/questions';
 
-const LEADING_CITATION_COUNT = 2;
+export const LEADING_CITATION_COUNT = 2;
 const OWN_SITUATION =
   /(?<!\p{L})(?:мене|меня|нас|зараз|сейчас|[щш]о робит[иь]|что делать|як бути)(?!\p{L})/iu;
 
@@ -23,6 +28,7 @@ export function selectGuides(
       (guide) =>
         guide.isUrgent &&
         OWN_SITUATION.test(question) &&
+        !mentionsPastEvent(question) &&
         leadingIds.some((id) => guide.provisionIds.includes(id)),
     );
   return {

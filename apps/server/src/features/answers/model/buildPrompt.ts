@@ -3,7 +3,7 @@ import { delimitText } from '../../../adapters/chatModel/delimitText.ts';
 import { formatList, joinBlocks, truncateText } from '../answerText.ts';
 import { describeFalseReference } from '../outcomes/refusalTexts.ts';
 import { computeSums } from '../passages/computeSums.ts';
-import { getNoteTexts, type Passage } from '../passages/passage.ts';
+import { getNoteTexts, getProvisionIds, type Passage } from '../passages/passage.ts';
 import { selectMatchingTexts } from '../passages/selectMatchingTexts.ts';
 import type { DraftRequest } from '../runAnswerPipeline.ts';
 import { selectGuides } from '../selectGuides.ts';
@@ -51,7 +51,7 @@ export async function buildPrompt(
   { evidence, violations }: Pick<DraftRequest, 'evidence' | 'violations'>,
   now: Date,
 ): Promise<string> {
-  const { index, request, question, passages, falseReferences } = evidence;
+  const { index, request, question, passages, guideSteps, falseReferences } = evidence;
   const provisions = [...Map.groupBy(passages, ({ provision }) => provision.id).values()].map(
     formatProvision,
   );
@@ -79,6 +79,10 @@ export async function buildPrompt(
     formatList(
       'Застосунок сам покаже ці невідкладні кроки, тож не повторюй їх',
       selectGuides(question, []).immediateSteps,
+    ),
+    formatList(
+      'Типові кроки в такій ситуації. Візьми ті, що підходять людині',
+      guideSteps.map((step) => [step.text, ...getProvisionIds(step.passages)].join(' | ')),
     ),
     formatList(
       'Застосунок уже повідомив людині таке, тож не згадуй цих номерів',

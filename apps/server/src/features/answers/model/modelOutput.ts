@@ -2,6 +2,7 @@ import { OUTCOMES } from '@legal-rights/contracts/messages';
 import { array, object, string } from 'yup';
 import { formatSteps, joinBlocks } from '../answerText.ts';
 import { createRefusal, MAX_CITATION_COUNT, type Draft, type Evidence } from '../evidence.ts';
+import { getProvisionIds } from '../passages/passage.ts';
 
 const MAX_STEP_COUNT = 5;
 const SENTENCE_END = /[.!?][»")]?$/;
@@ -19,7 +20,7 @@ const outputSchema = object({
 
 /** The citations precede the answer, so that the model chooses its sources before it writes. */
 export function createOutputSchema({ passages }: Evidence): Record<string, unknown> {
-  const provisionIds = [...new Set(passages.map(({ provision }) => provision.id))];
+  const provisionIds = getProvisionIds(passages);
   return {
     type: 'object',
     properties: {

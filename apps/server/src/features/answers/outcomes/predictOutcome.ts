@@ -14,11 +14,11 @@ export interface OutcomePrediction {
 // Calibrated on evaluation/data/tuning-questions.jsonl and tuning-outcomes.jsonl.
 const SCORES = { min: 8, weak: 12.5, typical: 14, max: 22 };
 const SCORE_WEIGHT = 0.2;
-const OFF_TOPIC_LOGITS = { possible: -0.2, probable: 0.4, certain: 2.5 };
-const UNCOVERED_LOGITS = { possible: -0.2, probable: 1, certain: 3 };
+const OFF_TOPIC_LOGITS = { possible: -0.2, probable: 0.4, certain: 2.8 };
+const UNCOVERED_LOGITS = { possible: -0.2, probable: 0.6, certain: 3 };
 /** The words alone are a weaker signal, and a follow-up such as «а вночі?» has no topic of its own. */
 const LEXICAL_MARGIN = 1.3;
-const FOLLOW_UP_MARGIN = 1;
+const FOLLOW_UP_MARGIN = 1.5;
 /** Folded words of a plea that does not say what happened. */
 const VAGUE_WORD =
   /^(?:(?:до)?помо[жг]и|пидкаж|подскаж|буд$|ласка|пожалуйста|терминово|срочно|маю$|питання|вопрос|(?:що|что|мени|мне|робити|делат)$)/;
@@ -28,8 +28,10 @@ export function predictOutcome(evidence: Evidence): OutcomePrediction {
   const score = Math.min(SCORES.max, Math.max(SCORES.min, ...passages.map((passage) => passage.score)));
   const logits = classifyTopic(question, questionVector);
   const margin =
-    (questionVector ? 0 : LEXICAL_MARGIN) + (previousQuestions.length > 0 ? FOLLOW_UP_MARGIN : 0);
-  const offTopic = logits.offTopic - margin - SCORE_WEIGHT * (score - SCORES.typical);
+    (questionVector ? 0 : LEXICAL_MARGIN) +
+    (previousQuestions.length > 0 ? FOLLOW_UP_MARGIN : 0) +
+    SCORE_WEIGHT * (score - SCORES.typical);
+  const offTopic = logits.offTopic - margin;
   const uncovered = logits.uncovered - margin;
   // A question about the user's own document can have any topic.
   const refuse = (outcome: Outcome, isCertain: boolean): OutcomePrediction => ({

@@ -1,3 +1,4 @@
+import type { ProvisionId } from '@legal-rights/content/sources';
 import type { IndexedProvision, Rule, SearchResult } from '@legal-rights/legislation/search';
 
 /** The part of a provision that states one rule. */
@@ -26,6 +27,10 @@ export function getPassageKey({ provision, rule, paragraphIndexes }: Passage): s
   return `${provision.id} ${rule?.summary ?? paragraphIndexes.join()}`;
 }
 
+export function getProvisionIds(passages: readonly Passage[]): ProvisionId[] {
+  return [...new Set(passages.map(({ provision }) => provision.id))];
+}
+
 export function getParagraphTexts({
   provision,
   paragraphIndexes,
@@ -52,6 +57,10 @@ export function getSourceTexts(passage: Passage): string[] {
     ...getParagraphTexts(passage),
     ...getNoteTexts(passage),
   ];
+}
+
+export function isSanction({ rule }: Passage): boolean {
+  return /штраф.*\d грн|позбавлення\S* волі/.test(rule?.summary ?? '');
 }
 
 export function isLinkedTo({ rule }: Passage, target: Passage): boolean {

@@ -1,6 +1,13 @@
 import type { LegislationIndex, SearchResult } from '@legal-rights/legislation/search';
 import { findLinkedPassages } from './findLinkedPassages.ts';
-import { createPassage, getPassageKey, isLinkedTo, isOverriddenBy, type Passage } from './passage.ts';
+import {
+  createPassage,
+  getPassageKey,
+  isLinkedTo,
+  isOverriddenBy,
+  isSanction,
+  type Passage,
+} from './passage.ts';
 
 const MAX_RULES_PER_PROVISION = 3;
 const MAX_RULES_OF_BEST_PROVISION = 4;
@@ -11,7 +18,6 @@ const LINK_SOURCE_COUNT = 3;
 const MAX_SANCTION_SCORE_GAP = 3;
 const PENALTY_QUESTION =
   /(?:який|яка|яке|какой|какое|розмір|размер|сума|сумма) (?:\p{L}+ )?(?:штраф|покаранн|наказани)|^штраф\S* за |(?:що|шо|чим|что|чем) (?:\p{L}+ ){0,3}(?:буде|загрожу|грозит|світит)|доведеться (?:за|с)платити/iu;
-const SANCTION_SUMMARY = /штраф.*\d грн|позбавлення\S* волі/;
 
 function splitResult({ provision, rules, paragraphIndexes, score, origin }: SearchResult): Passage[] {
   const isAnnotated = paragraphIndexes.every((index) =>
@@ -55,9 +61,7 @@ function findRequestedSanction(passages: readonly Passage[], question: string): 
   if (!best || best.origin === 'reference' || !PENALTY_QUESTION.test(question)) return [];
   const isRelevant = (passage: Passage): boolean =>
     isLinkedTo(best, passage) || passage.score >= best.score - MAX_SANCTION_SCORE_GAP;
-  return passages
-    .filter((passage) => SANCTION_SUMMARY.test(passage.rule?.summary ?? '') && isRelevant(passage))
-    .slice(0, 1);
+  return passages.filter((passage) => isSanction(passage) && isRelevant(passage)).slice(0, 1);
 }
 
 /** Orders the matching rules and the rules that they link to. A wartime rule precedes the one that it displaces. */

@@ -31,6 +31,19 @@ it('keeps the best match when the passage exceeds maxLength', async () => {
   ).toEqual([0, 3]);
 });
 
+it('adds the unmarked subheading of an item', async () => {
+  const paragraphs = [
+    'Норма поливу:',
+    'для яблунь:',
+    'улітку - відро;',
+    'для груш:',
+    'улітку - два відра.',
+  ].map((text) => ({ text }));
+  expect(await selectParagraphs({ provision: { paragraphs }, paragraphIndexes: [4] }, '', 1000)).toEqual([
+    0, 3, 4,
+  ]);
+});
+
 it('adds a following exception', () => {
   expect(addExceptions({ provision, paragraphIndexes: [4, 5] })).toEqual([4, 5, 8]);
 });

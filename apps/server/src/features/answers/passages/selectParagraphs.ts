@@ -3,8 +3,8 @@ import { getParagraphTexts, type Passage } from './passage.ts';
 import { selectMatchingTexts } from './selectMatchingTexts.ts';
 
 const SANCTION = /^(?:тягн|кара)/;
-/** By depth: «1)», «а)», and an unmarked item. Any other paragraph has depth 0. */
-const LIST_ITEMS = [/^\d+(?:-\d+)?\)/, /^\p{Ll}\)/u, /^(?!тягн|кара)\p{Ll}/u];
+/** By depth: «1)», «а)», an unmarked subheading and an unmarked item. Any other paragraph has depth 0. */
+const LIST_ITEMS = [/^\d+(?:-\d+)?\)/, /^\p{Ll}\)/u, /^(?!тягн|кара)\p{Ll}.*:$/u, /^(?!тягн|кара)\p{Ll}/u];
 const EXCEPTION =
   /^(?:[\d-]+\. )?(?:Примітка|(?:Дія|Положення|Норми|Вимоги|Правил[ао]) .{0,120}(?:цієї|цього) .{0,120}не (?:поширю|застосов))/;
 const MAX_EXCEPTION_DISTANCE = 12;

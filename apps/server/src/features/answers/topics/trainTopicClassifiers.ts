@@ -21,8 +21,10 @@ type Classifier = Record<'lexical' | 'semantic', LinearModel>;
 
 const OFF_TOPIC_TASK: Task = [
   ['offTopic', 1, 1],
-  ['annotated', 0, 0.4],
-  ['covered', 0, 0.4],
+  ['annotated', 0, 0.3],
+  ['terse', 0, 0.3],
+  ['story', 0, 0.1],
+  ['covered', 0, 0.3],
   ['uncovered', 0, 0.2],
 ];
 const UNCOVERED_TASK: Task = [
