@@ -10,13 +10,13 @@ const CUTOFFS = [1, 5, 10];
 /** Per question file: the cutoff, its target and its regression limit. */
 const LIMITS: Record<string, [cutoff: number, target: number | undefined, regressionLimit: number][]> = {
   citizen: [
-    [1, 0.68, 0.68],
-    [5, 0.9, 0.9],
-    [10, 0.94, 0.94],
+    [1, 0.68, 0.72],
+    [5, 0.9, 0.92],
+    [10, 0.94, 0.96],
   ],
-  'labour-service-faq': [[5, 0.8, 0.78]],
-  'traffic-exam': [[5, 0.93, 0.93]],
-  'traffic-exam-russian': [[5, 0.88, 0.93]],
+  'labour-service-faq': [[5, 0.8, 0.8]],
+  'traffic-exam': [[5, 0.93, 0.94]],
+  'traffic-exam-russian': [[5, 0.88, 0.94]],
   'edge-cases': [[5, undefined, 0.9]],
 };
 
@@ -71,7 +71,7 @@ export async function evaluateSearch({
         value: getHitRate(lexicalRows, 5),
         baseline: getHitRate(baselineRows, 5),
         target: 0.8,
-        regressionLimit: 0.85,
+        regressionLimit: 0.87,
       },
       {
         name: 'citizen p95 time, ms',
