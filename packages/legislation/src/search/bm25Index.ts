@@ -11,78 +11,92 @@ export interface Bm25Index {
   scoreDocuments(query: string): Float32Array;
 }
 
-interface TermCounts {
-  termIds: Map<string, number>;
-  /** Per document: term ID and frequency, alternating. */
-  documents: Uint32Array[];
-  lengths: number[];
-}
+/** The term IDs of each word. Equal words share one array, which keeps the memory of a build small. */
+type AnalyzedDocument = number[][];
 
 function getTerms(word: string): string[] {
   return GRAM_LENGTHS.flatMap((gramLength) => getCharacterGrams(word, gramLength));
 }
 
-async function countTerms(texts: readonly string[]): Promise<TermCounts> {
-  const counts: TermCounts = { termIds: new Map(), documents: [], lengths: [] };
-  const termIdsByWord = new Map<string, number[]>();
-  const frequencies: number[] = [];
-
-  function getTermId(term: string): number {
-    const termId = counts.termIds.get(term) ?? frequencies.push(0) - 1;
-    counts.termIds.set(term, termId);
-    return termId;
+/** Iterates in steps short enough to keep requests served. */
+async function visitInTurns<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    if (index % DOCUMENTS_PER_TURN === 0) await yieldToEventLoop();
+    visitItem(item, index);
   }
-
-  for (const [documentIndex, text] of texts.entries()) {
-    if (documentIndex % DOCUMENTS_PER_TURN === 0) await yieldToEventLoop();
-    const distinctTermIds: number[] = [];
-    let length = 0;
-    for (const word of splitWords(text)) {
-      let termIds = termIdsByWord.get(word);
-      if (!termIds) {
-        termIds = getTerms(word).map(getTermId);
-        termIdsByWord.set(word, termIds);
-      }
-      length += termIds.length;
-      for (const termId of termIds) if (frequencies[termId]!++ === 0) distinctTermIds.push(termId);
-    }
-    const document = new Uint32Array(2 * distinctTermIds.length);
-    distinctTermIds.forEach((termId, index) => {
-      document[2 * index] = termId;
-      document[2 * index + 1] = frequencies[termId]!;
-      frequencies[termId] = 0;
-    });
-    counts.documents.push(document);
-    counts.lengths.push(length);
-  }
-  return counts;
 }
 
-/** Builds postings with precomputed weights in typed arrays, in steps short enough to keep requests served. */
-export async function createBm25Index(texts: readonly string[]): Promise<Bm25Index> {
-  const { termIds, documents, lengths } = await countTerms(texts);
-  const documentCount = documents.length;
-  const offsets = new Uint32Array(termIds.size + 1);
-  for (const document of documents) {
-    for (let index = 0; index < document.length; index += 2) offsets[document[index]! + 1]!++;
+async function analyzeTexts(
+  texts: readonly string[],
+): Promise<{ termIds: Map<string, number>; documents: AnalyzedDocument[] }> {
+  const termIds = new Map<string, number>();
+  const termIdsByWord = new Map<string, number[]>();
+
+  function getTermId(term: string): number {
+    return termIds.get(term) ?? termIds.set(term, termIds.size).size - 1;
   }
+
+  function getWordTermIds(word: string): number[] {
+    let wordTermIds = termIdsByWord.get(word);
+    if (!wordTermIds) {
+      wordTermIds = getTerms(word).map(getTermId);
+      termIdsByWord.set(word, wordTermIds);
+    }
+    return wordTermIds;
+  }
+
+  const documents: AnalyzedDocument[] = [];
+  await visitInTurns(texts, (text) => documents.push(splitWords(text).map(getWordTermIds)));
+  return { termIds, documents };
+}
+
+/** Visits each distinct term once. `frequencies` is scratch space that is all zeros before and after. */
+function visitTerms(
+  document: AnalyzedDocument,
+  frequencies: Uint32Array,
+  visitTerm: (termId: number, frequency: number) => void,
+): void {
+  const distinctTermIds: number[] = [];
+  for (const wordTermIds of document) {
+    for (const termId of wordTermIds) if (frequencies[termId]!++ === 0) distinctTermIds.push(termId);
+  }
+  for (const termId of distinctTermIds) {
+    visitTerm(termId, frequencies[termId]!);
+    frequencies[termId] = 0;
+  }
+}
+
+/** Builds postings with precomputed weights in typed arrays. */
+export async function createBm25Index(texts: readonly string[]): Promise<Bm25Index> {
+  const { termIds, documents } = await analyzeTexts(texts);
+  const documentCount = documents.length;
+  const frequencies = new Uint32Array(termIds.size);
+  const lengths = new Uint32Array(documentCount);
+  const offsets = new Uint32Array(termIds.size + 1);
+  await visitInTurns(documents, (document, documentIndex) =>
+    visitTerms(document, frequencies, (termId, frequency) => {
+      offsets[termId + 1]!++;
+      lengths[documentIndex]! += frequency;
+    }),
+  );
   for (let termId = 0; termId < termIds.size; termId++) offsets[termId + 1]! += offsets[termId]!;
 
   const postingDocuments = new Uint32Array(offsets[termIds.size]!);
   const postingWeights = new Float32Array(postingDocuments.length);
   const cursors = offsets.slice();
   const meanLength = lengths.reduce((sum, length) => sum + length, 0) / documentCount;
-  for (const [documentIndex, document] of documents.entries()) {
-    if (documentIndex % DOCUMENTS_PER_TURN === 0) await yieldToEventLoop();
+  await visitInTurns(documents, (document, documentIndex) => {
     const lengthFactor =
       1 - LENGTH_NORMALIZATION + (LENGTH_NORMALIZATION * lengths[documentIndex]!) / meanLength;
-    for (let index = 0; index < document.length; index += 2) {
-      const posting = cursors[document[index]!]!++;
-      const frequency = document[index + 1]!;
+    visitTerms(document, frequencies, (termId, frequency) => {
+      const posting = cursors[termId]!++;
       postingDocuments[posting] = documentIndex;
       postingWeights[posting] = frequency / (frequency + TERM_SATURATION * lengthFactor);
-    }
-  }
+    });
+  });
 
   return {
     scoreDocuments(query): Float32Array {

@@ -11,3 +11,10 @@ it('returns the same columns of User as Prisma', async () => {
     await server.context.db.orm.public.User.first({ id: userId }),
   );
 });
+
+it('refuses a token that expires after its first use', async () => {
+  const user = await server.signIn();
+  expect((await user.request('GET', '/me')).status).toBe(200);
+  server.clock.advanceTime(15 * 60_000);
+  expect((await user.request('GET', '/me')).status).toBe(401);
+});

@@ -2,7 +2,7 @@ import type { Row } from '../../database/database.ts';
 import type { Access } from '../../http/access.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { assertProPlan, type LockedErrorCode } from '../quota/plan.ts';
-import { verifyToken } from './tokens.ts';
+import { verifyAccessToken } from './tokens.ts';
 
 /** Every request runs this query, and through Prisma it takes three times the CPU time. */
 const SESSION_QUERY = {
@@ -20,7 +20,7 @@ export const citizenAccess: Access<Row<'User'>> = {
   securitySchemes: { citizenToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
   async authenticateRequest(context, http) {
     const token = /^Bearer +(\S+)$/i.exec(http.req.header('Authorization') ?? '')?.[1] ?? '';
-    const { sid, generation } = await verifyToken(context, 'access', token);
+    const { sid, generation } = await verifyAccessToken(context, token);
     const [session] = (await context.pool.query<SessionRow>({ ...SESSION_QUERY, values: [sid] })).rows;
     if (!session) throw new ApiError('unauthorized', 'The session has been revoked');
     const { acknowledgedGeneration, ...user } = session;

@@ -8,6 +8,7 @@ import { memoizeByObject } from '../../memoizeByObject.ts';
 
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_TTL_MINUTES = 15;
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 type Audience = 'access' | 'refresh';
 
@@ -15,6 +16,8 @@ interface SessionClaims {
   sid: string;
   generation: number;
 }
+
+type VerifiedClaims = SessionClaims & { exp: number };
 
 const importSigningKey = memoizeByObject(({ TOKEN_SECRET }: BaseContext['configuration']) =>
   crypto.subtle.importKey('raw', Buffer.from(TOKEN_SECRET), { name: 'HMAC', hash: 'SHA-256' }, false, [
@@ -49,12 +52,25 @@ export async function verifyToken(
   context: BaseContext,
   audience: Audience,
   token: string,
-): Promise<SessionClaims> {
+): Promise<VerifiedClaims> {
   const key = await importSigningKey(context.configuration);
   try {
     const options = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
-    return (await jwtVerify<SessionClaims>(token, key, options)).payload;
+    return (await jwtVerify<VerifiedClaims>(token, key, options)).payload;
   } catch (cause) {
     throw new ApiError('unauthorized', `The ${audience} token is missing, invalid or expired`, { cause });
   }
+}
+
+const getClaimsCache = memoizeByObject(() => new Map<string, VerifiedClaims>());
+
+/** As `verifyToken`, but checks a token's signature once, because WebCrypto costs a trip to the thread pool. */
+export async function verifyAccessToken(context: BaseContext, token: string): Promise<SessionClaims> {
+  const cache = getClaimsCache(context.configuration);
+  const cachedClaims = cache.get(token);
+  if (cachedClaims && context.clock.now().getTime() < cachedClaims.exp * 1000) return cachedClaims;
+  const claims = await verifyToken(context, 'access', token);
+  if (cache.size >= MAX_CACHED_TOKEN_COUNT) cache.clear();
+  cache.set(token, claims);
+  return claims;
 }

@@ -2,7 +2,7 @@ import type { Conversation } from '@legal-rights/contracts/conversations';
 import { getQueryTarget, queryBuilder, type Queryable, type Row } from '../../database/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 
-type ConversationRecord = Row<'Conversation'> & { document: { id: string } | null };
+export type ConversationRecord = Row<'Conversation'> & { document: { id: string } | null };
 
 const conversationQuery = await queryBuilder.prepare(
   { id: 'pg/uuid@1', userId: 'pg/uuid@1' },

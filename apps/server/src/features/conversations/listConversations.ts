@@ -1,10 +1,9 @@
 import type { ConversationPage, ConversationQuery } from '@legal-rights/contracts/conversations';
 import { idSchema } from '@legal-rights/contracts/fields';
 import type { ServerContext } from '../../context.ts';
-import { queryBuilder } from '../../database/database.ts';
 import { splitPage } from '../../database/splitPage.ts';
 import { ApiError } from '../../http/ApiError.ts';
-import { serializeConversation } from './getConversation.ts';
+import { serializeConversation, type ConversationRecord } from './getConversation.ts';
 
 interface Cursor {
   updatedAt: Date;
@@ -26,39 +25,26 @@ function decodeCursor(cursor: string): Cursor {
   return { updatedAt: new Date(Number(timestamp)), id };
 }
 
-// Without a cursor or a category, the parameters take values that match every row.
-const conversationsQuery = await queryBuilder.prepare(
-  {
-    userId: 'pg/uuid@1',
-    category: 'pg/text@1',
-    updatedAt: 'pg/timestamptz-date@1',
-    id: 'pg/uuid@1',
-    rowCount: 'pg/int4@1',
-  },
-  ({ userId, category, updatedAt, id, rowCount }) =>
-    queryBuilder.orm.public.Conversation.where({ userId, deletedAt: null })
-      .where((row, { fns }) =>
-        fns.raw`${category} IN ('', coalesce(${row.category}, 'general'))`.returns('pg/bool@1'),
-      )
-      .where((row, { fns }) =>
-        fns.raw`(${row.updatedAt}, ${row.id}) < (${updatedAt}, ${id})`.returns('pg/bool@1'),
-      )
-      .orderBy([(row) => row.updatedAt.desc(), (row) => row.id.desc()])
-      .include('document', (document) => document.select('id'))
-      .limit(rowCount)
-      .prepared.all(),
-);
+const CONVERSATIONS_QUERY = {
+  name: 'listConversations',
+  text: `
+    SELECT id, "userId", title, category, kind, "messageCount", "createdAt", "updatedAt", "deletedAt",
+      (SELECT json_build_object('id', id) FROM "DocumentUpload" WHERE "conversationId" = "Conversation".id) AS document
+    FROM "Conversation"
+    WHERE "userId" = $1 AND "deletedAt" IS NULL AND ("updatedAt", id) < ($2, $3)
+      AND ($4::text IS NULL OR coalesce(category, 'general') = $4)
+    ORDER BY "updatedAt" DESC, id DESC LIMIT $5`,
+};
 
 export async function listConversations(
   context: ServerContext,
   userId: string,
   { category, cursor, limit }: ConversationQuery,
 ): Promise<ConversationPage> {
-  const rows = await conversationsQuery.query(context.db.runtime(), {
-    userId,
-    category: category ?? '',
-    ...(cursor ? decodeCursor(cursor) : FIRST_CURSOR),
-    rowCount: limit + 1,
+  const { updatedAt, id } = cursor ? decodeCursor(cursor) : FIRST_CURSOR;
+  const { rows } = await context.pool.query<ConversationRecord>({
+    ...CONVERSATIONS_QUERY,
+    values: [userId, updatedAt, id, category, limit + 1],
   });
   const { items, nextCursor } = splitPage(rows, limit, encodeCursor);
   return { conversations: items.map(serializeConversation), nextCursor };

@@ -25,19 +25,19 @@ function listDates({ deadlines }) {
 }
 
 it.each([
-  ['tcc_summons', '2027-03-23', 0],
-  ['traffic_fine', undefined, 0],
-  ['offence_protocol', '2027-01-20', 1],
-  ['residential_lease', '2027-06-30', 2],
-  ['employment_contract', '2027-01-18', 1],
-  ['consumer_loan', '2027-04-07', 1],
-  ['search_warrant', '2027-01-25', 0],
-  ['court_summons', '2027-02-09', 0],
-  ['other', '2027-03-01', 0],
-])('finds the type, deadline and risks of the %s fixture', async (documentType, date, riskCount) => {
+  ['tcc_summons', ['2027-03-23'], 0],
+  ['traffic_fine', ['2027-01-15', '2027-01-20'], 0],
+  ['offence_protocol', ['2027-01-20'], 1],
+  ['residential_lease', ['2027-06-30'], 2],
+  ['employment_contract', ['2027-01-18'], 1],
+  ['consumer_loan', ['2027-01-21', '2027-04-07'], 1],
+  ['search_warrant', ['2027-01-25'], 0],
+  ['court_summons', ['2027-02-09'], 0],
+  ['other', ['2027-03-01'], 0],
+])('finds the type, deadlines and risks of the %s fixture', async (documentType, dates, riskCount) => {
   const analysis = await analyzePages(readFixturePages(documentType));
   expect(analysis.documentType).toBe(documentType);
-  expect(listDates(analysis)).toEqual(date ? [date] : []);
+  expect(listDates(analysis)).toEqual(dates);
   expect(analysis.riskyClauses).toHaveLength(riskCount);
   expect(analysis.signingCaution).toContain(riskCount > 0 ? 'Будьте уважні' : 'могла їх пропустити');
 });

@@ -4,11 +4,20 @@ import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
+interface QuotaPeriod {
+  periodMonth: string;
+  resetsAt: Date;
+}
+
+/** Time zone arithmetic is slow, and nearly every call is about the same month. */
+let lastResult: { startsAt: Date; period: QuotaPeriod } | undefined;
+
 /** The Kyiv calendar month that contains `now`. */
-export function getQuotaPeriod(now: Date): { periodMonth: string; resetsAt: Date } {
-  const monthStart = startOfMonth(new TZDate(now, KYIV_TIME_ZONE));
-  return {
-    periodMonth: lightFormat(monthStart, 'yyyy-MM'),
-    resetsAt: new Date(addMonths(monthStart, 1).getTime()),
-  };
+export function getQuotaPeriod(now: Date): QuotaPeriod {
+  if (!lastResult || now < lastResult.startsAt || now >= lastResult.period.resetsAt) {
+    const startsAt = startOfMonth(new TZDate(now, KYIV_TIME_ZONE));
+    const resetsAt = new Date(addMonths(startsAt, 1).getTime());
+    lastResult = { startsAt, period: { periodMonth: lightFormat(startsAt, 'yyyy-MM'), resetsAt } };
+  }
+  return lastResult.period;
 }

@@ -36,10 +36,14 @@ export async function commitReservation(
   { transaction }: UserTransaction,
   reservationId: string,
 ): Promise<void> {
-  const { QuotaPeriod, QuotaReservation } = transaction.orm.public;
-  const [reservation] = await QuotaReservation.where({ id: reservationId }).deleteAll();
-  if (!reservation) throw new OperationalError(`Reservation ${reservationId} does not exist`);
-  const key = { userId: reservation.userId, periodMonth: reservation.periodMonth };
-  const questionsUsed = ((await QuotaPeriod.first(key))?.questionsUsed ?? 0) + 1;
-  await QuotaPeriod.upsert({ create: { ...key, questionsUsed }, update: { questionsUsed } });
+  const { affectedRows } = await transaction.execute(
+    transaction.raw.sql`
+      WITH reservation AS (DELETE FROM "QuotaReservation" WHERE id = ${reservationId}::uuid RETURNING *)
+      INSERT INTO "QuotaPeriod" ("userId", "periodMonth", "questionsUsed")
+      SELECT "userId", "periodMonth", 1 FROM reservation
+      ON CONFLICT ("userId", "periodMonth") DO UPDATE SET "questionsUsed" = "QuotaPeriod"."questionsUsed" + 1`
+      .affectedCount()
+      .build(),
+  );
+  if (affectedRows !== 1) throw new OperationalError(`Reservation ${reservationId} does not exist`);
 }

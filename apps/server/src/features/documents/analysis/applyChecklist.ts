@@ -4,7 +4,7 @@ import { formatAmount, renderFines } from '@legal-rights/content/fines';
 import { createCitation } from '@legal-rights/content/sources';
 import type { Findings } from '../documentAnalyzer.ts';
 import { extractFacts, findKeyFigure } from './extractFacts.ts';
-import { findStatedDeadlines, sortDeadlines } from './findDeadlines.ts';
+import { findDeadlines, sortDeadlines } from './findDeadlines.ts';
 import { findRiskyClauses } from './findRiskyClauses.ts';
 import { matchesPattern } from './matchesPattern.ts';
 import type { ParsedDocument } from './parseDocument.ts';
@@ -22,12 +22,13 @@ function describeKeyFigures(document: ParsedDocument, checklist: Checklist): str
 
 /** Prefers sentences with a sum or a period. A risky clause is left out, because it may not be binding. */
 function quoteObligations(document: ParsedDocument, checklist: Checklist, riskyQuotes: string[]): string[] {
-  const sentences = document.sentences.filter(
-    (sentence) =>
-      matchesPattern(sentence, checklist.obligationPattern) &&
-      COMPLETE_SENTENCE.test(sentence.text) &&
-      !riskyQuotes.some((quote) => quote.includes(sentence.text)),
-  );
+  const sentences = document.clauses
+    .filter(({ text }) => !riskyQuotes.includes(text))
+    .flatMap((clause) => clause.sentences)
+    .filter(
+      (sentence) =>
+        matchesPattern(sentence, checklist.obligationPattern) && COMPLETE_SENTENCE.test(sentence.text),
+    );
   const rankedSentences = new Set([
     ...sentences.filter(({ figures }) => figures.some(({ unit }) => unit)),
     ...sentences,
@@ -86,7 +87,7 @@ export function applyChecklist(
       ...renderStatements(obligations),
     ],
     deadlines: sortDeadlines([
-      ...findStatedDeadlines(document, facts, today),
+      ...findDeadlines(document, checklist, facts, today),
       ...renderStatements(deadlines).map((description) => ({ description })),
     ]),
     riskyClauses,
