@@ -20,6 +20,11 @@ function prepareText(text: string): string {
   return /\p{Ll}/u.test(normalizedText) ? normalizedText : normalizedText.toLowerCase();
 }
 
+/** A batch would pad every text to the longest one, and would hold up other users' short questions. */
+function embedSequentially(embedder: TextEmbedder, texts: string[]): Promise<Float32Array[]> {
+  return Array.fromAsync(texts, async (text) => (await embedder.embedTexts([text]))[0]!);
+}
+
 function blendScores(scores: Float32Array, otherScores: Float32Array, otherShare: number): Float32Array {
   return scores.map((score, index) => score + otherShare * (otherScores[index]! - score));
 }
@@ -37,7 +42,7 @@ export async function scoreQuery(
     .map((text) => splitQuestion(prepareText(text)).focus);
   const parts = [focus, ...background];
   const texts = context.length > 0 ? [...parts, [...context, focus].join(' ')] : parts;
-  const embeddings = embedder?.isLoaded ? await embedder.embedTexts(texts) : undefined;
+  const embeddings = embedder?.isLoaded ? await embedSequentially(embedder, texts) : undefined;
   const scoreLists = texts.map((text, index) => scorePassages(text, embeddings?.[index], weights));
 
   let scores = scoreLists

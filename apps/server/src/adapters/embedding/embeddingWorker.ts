@@ -19,7 +19,11 @@ async function loadExtractor({
   return pipeline('feature-extraction', EMBEDDING_MODEL.name, {
     dtype: 'fp32',
     revision: EMBEDDING_MODEL.revision,
-    session_options: { intraOpNumThreads: threadCount },
+    session_options: {
+      intraOpNumThreads: threadCount,
+      // An idle thread that spins would take a core from the event loop.
+      extra: { session: { intra_op: { allow_spinning: '0' } } },
+    },
     progress_callback(event) {
       if (event.status !== 'progress' || !event.file.endsWith('.onnx')) return;
       const percent = Math.floor(event.progress / 10) * 10;

@@ -11,7 +11,6 @@ export interface LoadableTextEmbedder extends TextEmbedder {
   close(): Promise<void>;
 }
 
-/** One inference thread by default, which leaves the second core of a small host to the event loop. */
 export function createWorkerTextEmbedder(modelDirectory: string, threadCount = 1): LoadableTextEmbedder {
   const pool = new Piscina<EmbeddingTask, Float32Array[]>({
     filename: new URL('./embeddingWorker.ts', import.meta.url).href,
