@@ -54,7 +54,7 @@ export const documentFactsSchema = object({
 export type DocumentFacts = InferType<typeof documentFactsSchema>;
 
 const deadlineSchema = object({
-  /** Present only when the page states the date and it was read with high confidence. */
+  /** A date that was read with high confidence, or one calculated from it, as `description` then says. */
   date: dateSchema,
   description: string().required(),
 });
