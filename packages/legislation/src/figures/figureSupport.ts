@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { FINE_UNIT_HRYVNIAS } from '@legal-rights/content/fines';
 import { parseRomanNumeral } from '../text/index.ts';
 import { extractFigures, type Figure } from './extractFigures.ts';
@@ -53,9 +54,21 @@ function getSupportedKeys(text: string): string[] {
   ];
 }
 
+const MAX_CACHED_TEXT_COUNT = 50_000;
+/** Answers check the same paragraphs again and again. A digest is the key, so that no user's text is retained. */
+const keysByDigest = new Map<string, string[]>();
+
+function getCachedKeys(text: string): string[] {
+  const digest = hash('sha256', text, 'base64');
+  const keys = keysByDigest.get(digest) ?? getSupportedKeys(text);
+  if (keysByDigest.size >= MAX_CACHED_TEXT_COUNT) keysByDigest.clear();
+  keysByDigest.set(digest, keys);
+  return keys;
+}
+
 /** Returns a test of whether `sourceTexts` state a figure, in any notation or equivalent unit, or as a fine. */
 export function createFigureMatcher(sourceTexts: readonly string[]): (figure: Figure) => boolean {
-  const supportedKeys = new Set(sourceTexts.flatMap(getSupportedKeys));
+  const supportedKeys = new Set(sourceTexts.flatMap(getCachedKeys));
   // A table cell is a paragraph of its own, and its unit is in the column heading.
   const cellValues = sourceTexts
     .filter((text) => !/\p{L}/u.test(text))
