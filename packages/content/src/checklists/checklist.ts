@@ -35,6 +35,11 @@ export const checklistSchema = object({
   /** The first one that applies is used. */
   titles: array(statementSchema).required().min(1),
   headingPattern: string().required(),
+  /** Confirms a matching heading: a «Постанова» is a traffic fine only if the text concerns one. */
+  subjectPattern: string(),
+  /** The document's name for itself, as in «з дня підписання договору». */
+  documentNoun: string().required(),
+  /** Identify the type when the heading was not photographed. */
   keywordPatterns: stringListSchema,
   summary: array(statementSchema).required().min(1),
   /** Sums and rates for the summary, each from the first sentence that matches and has the unit. */

@@ -10,9 +10,8 @@ import { createPassage, matchesPattern } from './matchesPattern.ts';
 import type { ParsedDocument } from './parseDocument.ts';
 
 const START_PREFIX = '^ (|строк|термін) (|починаючи|рахуючи) (з|із|від|після) (|=дня|дати|моменту)';
-const ISSUE_EVENT = '(укладенн|укладанн|підписанн|винесенн|постановленн|проголошенн|ухваленн|складенн|складанн)';
-const RECEIPT_EVENT = '(врученн|отриманн|одержанн) (|йому|їй|вам) (|копії)';
-const RECEIPT_PATTERN = '=отримав|=отримала|=одержав|=одержала|=вручено|дата (вручення|отримання)';
+const ISSUE_EVENT =
+  '(укладенн|укладанн|підписанн|винесенн|постановленн|проголошенн|ухваленн|складенн|складанн)';
 
 function toPeriod({ value, unit, notation }: Figure): Period | undefined {
   if (!Number.isInteger(value) || value > 999 || notation === 'ordinal') return undefined;
@@ -23,42 +22,30 @@ function toPeriod({ value, unit, notation }: Figure): Period | undefined {
 }
 
 /** Matches «з дня підписання договору» and «з дня його підписання», but not «з дня підписання акта». */
-function startsWithEvent(text: string, event: string, { documentNoun }: Checklist): boolean {
+function startsWithIssueEvent(text: string, { documentNoun }: Checklist): boolean {
   return matchesPattern(
     createPassage(text.replace(/[,.;].*/s, '')),
-    `${START_PREFIX} ((його|її) ${event}|${event} ($|(|сторонами) (|цього|цієї|даного|даної) (${documentNoun})))`,
+    `${START_PREFIX} ((його|її) ${ISSUE_EVENT}|${ISSUE_EVENT} ($|(|сторонами) (|цього|цієї|даного|даної) (${documentNoun})))`,
   );
 }
 
-function findReceiptDate(
-  document: ParsedDocument,
-  { documentNoun, isContract }: Checklist,
-  today: CalendarDate,
-): CalendarDate | undefined {
-  if (isContract) return undefined;
-  return document.clauses
-    .filter((clause) => matchesPattern(clause, `${RECEIPT_PATTERN} & копі|${documentNoun}`))
-    .flatMap(({ text }) => findDates(text, today))
-    .find(({ textBefore }) => !textBefore.endsWith('від '))?.date;
-}
-
-/** Dates each period that the document counts from its own date, from its receipt or from a stated date. */
+/**
+ * Dates each period that the document counts from its own date or from a printed one. A date of receipt is not
+ * used: it is usually handwritten, and a misread digit would make the deadline too late.
+ */
 export function calculateStatedPeriods(
   document: ParsedDocument,
   checklist: Checklist,
   { documentDate }: DocumentFacts,
   today: CalendarDate,
 ): DocumentDeadline[] {
-  const receiptDate = findReceiptDate(document, checklist, today);
-
   function findStartDate(textBefore: string, textAfter: string): CalendarDate | undefined {
     const [mention] = findDates(textAfter, today);
     if (mention && matchesPattern(createPassage(mention.textBefore), `${START_PREFIX} $`))
       return mention.date;
-    // «Її отримання» can refer to another document that the sentence has named.
+    // «Його підписання» can refer to another document that the sentence has named.
     if (matchesPattern(createPassage(textBefore), '@otherDocument')) return undefined;
-    if (startsWithEvent(textAfter, ISSUE_EVENT, checklist)) return documentDate;
-    return startsWithEvent(textAfter, RECEIPT_EVENT, checklist) ? receiptDate : undefined;
+    return startsWithIssueEvent(textAfter, checklist) ? documentDate : undefined;
   }
 
   return document.sentences.flatMap(({ text, figures }) =>

@@ -15,7 +15,8 @@ const OFFENCE_ARTICLE =
   /(?:ч\.|частин\p{L}+) ?(\d{1,2}) (?:ст\.|статт\p{L}+) ?((?:1\d\d|20\d|21[0-2]|[4-9]\d)(?:-\d{1,2})?) (?:КУпАП|Кодексу)/iu;
 const ISSUER =
   /^(?:\S+(?:ий|е) ){1,4}(?:суд|управління)(?: [^,№]{1,60})?$|^(?:управління|департамент) [^,№]{1,90}$/iu;
-const APPEARANCE_PATTERN = 'з’явитися|прибути|явки|відбудеться|призначен|виклика|відкладено|перенесено|дата .. засідання';
+const APPEARANCE_PATTERN =
+  'з’явитися|прибути|явки|відбудеться|призначен|виклика|відкладено|перенесено|дата .. засідання';
 /** The number and date in such a paragraph belong to the regulation that approved the form. */
 const REGULATION_PATTERN =
   '^ (додаток|затверджено|до (інструкції|порядку))|(наказ|постанов|указ) (міністерств|=мвс|кабінет|=кму|президент)|ліцензі';
@@ -63,7 +64,12 @@ function extractHeaderFacts(document: ParsedDocument, today: CalendarDate): Docu
   const header = bodyIndex < 0 ? clauses : clauses.slice(0, bodyIndex);
   const dateMention =
     findDates(document.text, today).find(({ textBefore }) => ISSUE_DATE_PREFIX.test(textBefore.slice(-40))) ??
-    findDates(joinParagraphs(header), today).find((mention) => !isBirthDate(mention) && !IDENTITY_DATE_PREFIX.test(mention.textBefore) && !MASKED_DATE.test(mention.textBefore));
+    findDates(joinParagraphs(header), today).find(
+      (mention) =>
+        !isBirthDate(mention) &&
+        !IDENTITY_DATE_PREFIX.test(mention.textBefore) &&
+        !MASKED_DATE.test(mention.textBefore),
+    );
   const [, series, number] =
     DOCUMENT_NUMBER.exec(header.find(({ text }) => text.includes('№'))?.text ?? '') ?? [];
   return {

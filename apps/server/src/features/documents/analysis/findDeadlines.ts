@@ -7,7 +7,8 @@ import { findDates, isBirthDate, type DateMention } from './findDates.ts';
 import { createPassage, matchesPattern } from './matchesPattern.ts';
 import type { ParsedDocument } from './parseDocument.ts';
 
-const DUE_DATE_PREFIX = /(?:^|\s)(?:до|по|пізніше|пізніш як|виклика\S+(?: вас)? на|з’явитися|прибути|відбудеться|призначено на) $/i;
+const DUE_DATE_PREFIX =
+  /(?:^|\s)(?:до|по|пізніше|пізніш як|виклика\S+(?: вас)? на|з’явитися|прибути|відбудеться|призначено на) $/i;
 /** The date of another document, or the day on which this one was signed. */
 const REFERENCE_PREFIX =
   /(?:^|\s)(?:від|от|видан\S+|накладено|надіслано|направлено|формування|видачі|друку|вручення|отримання|сформовано|складено|підписано|(?:отрима|одержа)[влн]\S*|вручено|станом на):? $/i;
