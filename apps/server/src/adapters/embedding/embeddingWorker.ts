@@ -1,6 +1,7 @@
 import { env, pipeline, type FeatureExtractionPipeline } from '@huggingface/transformers';
 import { EMBEDDING_MODEL } from '@legal-rights/content/vectors';
 import { parentPort } from 'node:worker_threads';
+import { trackReadStreams } from './trackReadStreams.ts';
 
 export interface EmbeddingTask {
   modelDirectory: string;
@@ -16,7 +17,8 @@ async function loadExtractor({
 }: EmbeddingTask): Promise<FeatureExtractionPipeline> {
   env.cacheDir = modelDirectory;
   let reportedPercent = 0;
-  return pipeline('feature-extraction', EMBEDDING_MODEL.name, {
+  using _streams = trackReadStreams();
+  return await pipeline('feature-extraction', EMBEDDING_MODEL.name, {
     dtype: 'fp32',
     revision: EMBEDDING_MODEL.revision,
     session_options: {
