@@ -33,7 +33,10 @@ export interface EvaluationContext {
 export async function createEvaluationContext(): Promise<EvaluationContext> {
   const environment = readEnvironment();
   const configuration = parseConfiguration(configurationSchema, environment);
-  const embedder = createWorkerTextEmbedder(configuration.EMBEDDING_MODEL_DIRECTORY);
+  const embedder = createWorkerTextEmbedder(
+    configuration.EMBEDDING_MODEL_DIRECTORY,
+    configuration.EMBEDDING_THREAD_COUNT,
+  );
   const [acts, content] = await Promise.all([
     readActs(createLegislationSource(configuration.LEGISLATION_SOURCE)),
     loadSearchContent(),

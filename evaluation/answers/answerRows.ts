@@ -1,5 +1,5 @@
 import { ANSWER_TIMEOUT_MS, type Answer } from '@legal-rights/contracts/questions';
-import { normalizeText } from '@legal-rights/legislation/text';
+import { normalizeText } from '@legal-rights/content/text';
 import type { AnswerEngine, AnswerRequest } from '../../apps/server/src/features/answers/answerEngine.ts';
 import { ApiError } from '../../apps/server/src/http/ApiError.ts';
 import type { EvaluationContext } from '../evaluationContext.ts';

@@ -1,5 +1,5 @@
 import type { DocumentAnalysis } from '@legal-rights/contracts/documents';
-import { extractWords } from '@legal-rights/legislation/search';
+import { extractWords } from '@legal-rights/content/text';
 
 /** Leaves room for OCR errors in a quote. */
 const MIN_QUOTE_OVERLAP = 0.7;

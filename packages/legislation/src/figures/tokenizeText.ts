@@ -1,4 +1,4 @@
-import { replaceLatinHomoglyphs } from '../text/index.ts';
+import { replaceLatinHomoglyphs } from '@legal-rights/content/text';
 
 export interface Token {
   /** Lower-case, without apostrophes or the spaces that group digits. Every dash is `-`. */

@@ -1,5 +1,5 @@
 import type { Paragraph } from '../provisions/index.ts';
-import { normalizeText } from '../text/index.ts';
+import { normalizeText } from '@legal-rights/content/text';
 import { changesLegalEffect, namesArticle } from './notes.ts';
 
 /** One paragraph of an official text, with its editorial markup. */

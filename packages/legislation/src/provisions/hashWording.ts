@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { replaceLatinHomoglyphs } from '../text/index.ts';
+import { replaceLatinHomoglyphs } from '@legal-rights/content/text';
 
 const HASH_LENGTH = 12;
 

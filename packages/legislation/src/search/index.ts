@@ -1,4 +1,3 @@
-export { extractWords, foldLetters } from '@legal-rights/content/text';
 export * from './bm25Index.ts';
 export { describeProvision } from './buildCorpus.ts';
 export * from './createLegislationIndex.ts';

@@ -1,5 +1,6 @@
 import { getCatalogAct } from '@legal-rights/content/acts';
-import { normalizeText, parseRomanNumeral } from '../text/index.ts';
+import { normalizeText } from '@legal-rights/content/text';
+import { parseRomanNumeral } from '../text/index.ts';
 import { findActMentions, type ActMention } from './findActMentions.ts';
 
 const NUMBER = String.raw`\d{1,5}(?:[.\-–‑]\d{1,2}(?!\d)|\(\d{1,2}\)| ?прим\.?(?!\p{L}))*`;

@@ -1,4 +1,4 @@
-import { normalizeText } from '../text/index.ts';
+import { normalizeText } from '@legal-rights/content/text';
 import { averageVectors, normalizeLength } from '../vectors/index.ts';
 import type { PassageScorer } from './createPassageScorer.ts';
 import type { RankingWeights } from './rankingWeights.ts';

@@ -1,2 +1,1 @@
-export * from '@legal-rights/content/text';
 export * from './provisionNumbers.ts';

@@ -7,7 +7,7 @@ import {
   type SearchQuery,
   type SearchResponse,
 } from '@legal-rights/legislation/search';
-import { normalizeText } from '@legal-rights/legislation/text';
+import { normalizeText } from '@legal-rights/content/text';
 
 /** Folded words that only ask what a provision says. */
 const GENERIC_WORD =

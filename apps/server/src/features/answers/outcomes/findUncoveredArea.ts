@@ -1,5 +1,5 @@
 import { UNCOVERED_AREAS, type UncoveredArea } from '@legal-rights/content/topics';
-import { normalizeText } from '@legal-rights/legislation/text';
+import { normalizeText } from '@legal-rights/content/text';
 import type { Evidence } from '../evidence.ts';
 import { classifyTopic } from '../topics/classifyTopic.ts';
 

@@ -1,5 +1,5 @@
 import { annotateFines } from '@legal-rights/legislation/figures';
-import { normalizeText } from '@legal-rights/legislation/text';
+import { normalizeText } from '@legal-rights/content/text';
 import { QUOTE_PREFIX } from '../answerText.ts';
 import { getCitedPassages, type Draft, type Evidence } from '../evidence.ts';
 import { getParagraphTexts, type Passage } from '../passages/passage.ts';

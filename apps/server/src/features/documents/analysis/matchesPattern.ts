@@ -1,6 +1,6 @@
 import { CHECKLIST_TERMS } from '@legal-rights/content/checklists';
 import { extractFigures, type Figure, type Unit } from '@legal-rights/legislation/figures';
-import { extractWords, foldLetters } from '@legal-rights/legislation/search';
+import { extractWords, foldLetters } from '@legal-rights/content/text';
 
 /** Text prepared for matching. */
 export interface Passage {

@@ -1,4 +1,4 @@
-import { normalizeText, replaceLatinHomoglyphs } from '@legal-rights/legislation/text';
+import { normalizeText, replaceLatinHomoglyphs } from '@legal-rights/content/text';
 import { MIN_WORD_CONFIDENCE, type RecognizedWord } from './textRecognizer.ts';
 
 export const ILLEGIBLE_MARK = '[нерозбірливо]';
