@@ -45,7 +45,9 @@ export const provisionResponseSchema = citationSchema.omit(['paragraphIndexes'])
     }),
   ).required(),
   /** How the wording in this response relates to the law in force. */
-  status: string().oneOf(['current', 'changed', 'excluded'] as const).required(),
+  status: string()
+    .oneOf(['current', 'changed', 'excluded'] as const)
+    .required(),
   /** When the Rada API last confirmed the act's edition. Null after a directory import. */
   confirmedAt: string().nullable().defined(),
   /** True when a later edition of the act is known to exist but is not imported. */

@@ -10,7 +10,9 @@ export const catalogActSchema = object({
   shortTitle: string().required(),
   /** Names a resolution or order in citations of text outside its main approved block. */
   enactingTitle: string(),
-  structure: string().oneOf(['articles', 'points'] as const).required(),
+  structure: string()
+    .oneOf(['articles', 'points'] as const)
+    .required(),
   category: string().oneOf(CATEGORIES).required(),
   /** Names that people type after an article number. Matching ignores case and word endings. */
   aliases: array(string().required()).required(),
