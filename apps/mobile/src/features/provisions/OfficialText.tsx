@@ -3,27 +3,28 @@ import { t } from '@lingui/core/macro';
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, FolderCard, SPACING, Text, useColors } from '../../ui';
+import { findScrollTarget } from './findScrollTarget';
 
 const MARKER_WIDTH = 3;
 
 interface Props {
   provision: ProvisionResponse;
   citedIndexes: readonly number[];
-  firstCitedRef: Ref<ComponentRef<typeof View>>;
-  onFirstCitedLayout: () => void;
+  scrollTargetRef: Ref<ComponentRef<typeof View>>;
+  onScrollTargetLayout: () => void;
 }
 
 export function OfficialText({
   provision: { paragraphs, notes },
   citedIndexes,
-  firstCitedRef,
-  onFirstCitedLayout,
+  scrollTargetRef,
+  onScrollTargetLayout,
 }: Props): ReactElement {
   const colors = useColors();
   if (paragraphs.length === 0) {
     return <Banner message={t`Офіційний текст ще не завантажено. Прочитайте його за посиланням нижче.`} />;
   }
-  const firstCitedIndex = Math.min(...citedIndexes);
+  const scrollTargetIndex = findScrollTarget(citedIndexes);
   return (
     <FolderCard label={t`Офіційний текст`} isPadded={false}>
       <View style={styles.paragraphs}>
@@ -32,8 +33,8 @@ export function OfficialText({
           return (
             <View
               key={index}
-              ref={index === firstCitedIndex ? firstCitedRef : undefined}
-              onLayout={index === firstCitedIndex ? onFirstCitedLayout : undefined}
+              ref={index === scrollTargetIndex ? scrollTargetRef : undefined}
+              onLayout={index === scrollTargetIndex ? onScrollTargetLayout : undefined}
               style={[
                 styles.paragraph,
                 isCited && { backgroundColor: colors.primaryContainer, borderLeftColor: colors.primary },

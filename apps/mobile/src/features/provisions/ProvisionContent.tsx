@@ -28,7 +28,7 @@ export function ProvisionContent({
   const { height: windowHeight } = useWindowDimensions();
   const scrollRef = useRef<ScrollViewHandle>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
-  const firstCitedRef = useRef<ComponentRef<typeof View>>(null);
+  const scrollTargetRef = useRef<ComponentRef<typeof View>>(null);
   const hasScrolledRef = useRef(false);
 
   // Paragraph indexes apply only to the wording that was cited.
@@ -40,7 +40,7 @@ export function ProvisionContent({
 
   function scrollToCitation(minimumOffset: number): void {
     if (!contentRef.current) return;
-    firstCitedRef.current?.measureLayout(contentRef.current, (_left, top) => {
+    scrollTargetRef.current?.measureLayout(contentRef.current, (_left, top) => {
       if (top > minimumOffset) scrollRef.current?.scrollTo({ y: top - SCROLL_MARGIN });
     });
   }
@@ -94,8 +94,8 @@ export function ProvisionContent({
         <OfficialText
           provision={provision}
           citedIndexes={markedIndexes}
-          firstCitedRef={firstCitedRef}
-          onFirstCitedLayout={scrollOnOpen}
+          scrollTargetRef={scrollTargetRef}
+          onScrollTargetLayout={scrollOnOpen}
         />
         <SourceCredit />
       </View>
