@@ -35,14 +35,11 @@ await runMain(async () => {
     ],
     async createAdapters(context) {
       const legislation = await openLegislation(context, { requiresCompleteIndex: true });
+      const chatModel = createOpenAiChatModel(context.environment);
       return {
         legislation,
         textRecognizer: await createTesseractRecognizer(context),
-        documentAnalyzer: new ModelDocumentAnalyzer(
-          legislation,
-          createOpenAiChatModel(context.environment),
-          context.logger,
-        ),
+        documentAnalyzer: new ModelDocumentAnalyzer(legislation, chatModel, context.logger),
         mailer: createSmtpMailer(context.environment),
         transcriber: createModelTranscriber(context.environment),
         storeVerifiers: createStoreVerifiers(context, {
@@ -50,11 +47,7 @@ await runMain(async () => {
           clock: context.clock,
           enableOnlineChecks: true,
         }),
-        answerEngine: new ModelAnswerEngine(
-          legislation,
-          createOpenAiChatModel(context.environment),
-          context.clock,
-        ),
+        answerEngine: new ModelAnswerEngine(legislation, chatModel, context.clock),
       };
     },
   });

@@ -35,5 +35,3 @@ export type ConversationPage = InferType<typeof conversationPageSchema>;
 
 /** Body of `PATCH /conversations/:id`. */
 export const conversationUpdateSchema = object({ title: createTextSchema(MAX_TITLE_LENGTH) });
-
-export type ConversationUpdate = InferType<typeof conversationUpdateSchema>;

@@ -18,13 +18,13 @@ export function createNormalizedSchema(normalizeValue: (value: string) => string
 }
 
 /** Removes surrounding whitespace. Text without a visible character becomes empty. */
-export function normalizeText(text: string): string {
+export function trimText(text: string): string {
   return /^[\s\u00ad\u200b-\u200f\u2060]*$/.test(text) ? '' : text.trim();
 }
 
 /** Free text that a person types. Where a rule's message is an error code, the API responds with that code. */
 export function createOptionalTextSchema(maxLength: number): StringSchema {
-  return createNormalizedSchema(normalizeText).max(maxLength, 'text_too_long' satisfies ErrorCode);
+  return createNormalizedSchema(trimText).max(maxLength, 'text_too_long' satisfies ErrorCode);
 }
 
 export function createTextSchema(maxLength: number): StringSchema<string> {

@@ -26,8 +26,6 @@ export const profileUpdateSchema = object({
   displayName: createOptionalTextSchema(MAX_DISPLAY_NAME_LENGTH).defined(),
 });
 
-export type ProfileUpdate = InferType<typeof profileUpdateSchema>;
-
 export const emailSchema = createNormalizedSchema((input) => input.trim().toLowerCase())
   .required('email_invalid' satisfies ErrorCode)
   .max(MAX_EMAIL_LENGTH, 'email_invalid' satisfies ErrorCode)
@@ -36,8 +34,6 @@ export const emailSchema = createNormalizedSchema((input) => input.trim().toLowe
 
 /** Body of `POST /me/email/code`. */
 export const emailCodeRequestSchema = object({ email: emailSchema });
-
-export type EmailCodeRequest = InferType<typeof emailCodeRequestSchema>;
 
 /** Body of `PUT /me/email`. */
 export const emailConfirmationSchema = object({ email: emailSchema, code: codeSchema });

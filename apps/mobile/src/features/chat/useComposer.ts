@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@legal-rights/contracts/errors';
-import { normalizeText } from '@legal-rights/contracts/fields';
+import { trimText } from '@legal-rights/contracts/fields';
 import { questionTextSchema } from '@legal-rights/contracts/questions';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -29,7 +29,7 @@ export function useComposer(chat: ChatParams, onSent: (questionId: string) => vo
   const { text } = drafts.getDraft(draftKey);
 
   function getErrorCode(): ErrorCode | undefined {
-    if (normalizeText(text) === '') return hasTriedSending ? 'text_empty' : undefined;
+    if (trimText(text) === '') return hasTriedSending ? 'text_empty' : undefined;
     return questionTextSchema.isValidSync(text) ? undefined : 'text_too_long';
   }
 
@@ -42,7 +42,7 @@ export function useComposer(chat: ChatParams, onSent: (questionId: string) => vo
       conversationId,
       category,
       ...draft,
-      text: normalizeText(draft.text),
+      text: trimText(draft.text),
     });
     Keyboard.dismiss();
     onSent(question.id);

@@ -1,4 +1,4 @@
-import { normalizeText } from '@legal-rights/contracts/fields';
+import { trimText } from '@legal-rights/contracts/fields';
 import { t } from '@lingui/core/macro';
 import { DeviceStore } from '../../runtime/Store';
 import { MAX_CONTACT_COUNT, templateSchema, type ContactFields } from './sosSchemas';
@@ -61,7 +61,7 @@ export class SosSettingsStore extends DeviceStore {
 
   /** An empty `text` restores the default, and one that is too long is not stored. */
   setTemplate(text: string): void {
-    if (templateSchema.isValidSync(text)) void this.storedTemplate.set(normalizeText(text));
+    if (templateSchema.isValidSync(text)) void this.storedTemplate.set(trimText(text));
   }
 
   private setContacts(contacts: Omit<TrustedContact, 'isPrimary'>[]): void {

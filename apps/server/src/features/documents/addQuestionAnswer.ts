@@ -1,6 +1,5 @@
 import { CHECKLISTS } from '@legal-rights/content/checklists';
 import type { ServerContext } from '../../context.ts';
-import { answerQuestion } from '../answers/answerQuestion.ts';
 import { joinBlocks } from '../answers/answerText.ts';
 import { deduplicateCitations, formatAnalysis } from './formatAnalysis.ts';
 import type { AnalysisResult } from './settleAnalysis.ts';
@@ -16,7 +15,7 @@ export async function addQuestionAnswer(
 ): Promise<AnalysisResult> {
   const { analysis, ocrText } = result;
   try {
-    const { text, citations, immediateSteps, guideIds } = await answerQuestion(context, {
+    const { text, citations, immediateSteps, guideIds } = await context.answerEngine.generateAnswer({
       messages: [{ role: 'user', text: question }],
       category: CHECKLISTS[analysis.documentType].category,
       documentText: ocrText,

@@ -4,7 +4,6 @@ import { runUserTransaction, type UserTransaction } from '../../database/runUser
 import { ApiError } from '../../http/ApiError.ts';
 import { adjustRateLimit, checkRateLimit, type RateLimit } from '../../security/rateLimits.ts';
 import type { AnswerRequest } from '../answers/answerEngine.ts';
-import { answerQuestion } from '../answers/answerQuestion.ts';
 import { completeAnswer, failAnswer, type PendingAnswer } from '../messages/pendingAnswers.ts';
 import { loadAnswerRequest } from './loadAnswerRequest.ts';
 import type { QuestionContext } from './questionContext.ts';
@@ -23,7 +22,8 @@ function answerWithTimeout(
       reject(new ApiError('answer_timeout', `No answer within ${context.answerTimeoutMs} ms`));
       controller.abort();
     }, context.answerTimeoutMs);
-    void answerQuestion(context, { ...request, signal: controller.signal })
+    void context.answerEngine
+      .generateAnswer({ ...request, signal: controller.signal })
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
